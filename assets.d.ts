@@ -1,0 +1,6 @@
+declare module '*.css';
+
+declare module '*.zip' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}
