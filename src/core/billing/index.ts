@@ -1,0 +1,4 @@
+// SCAFFOLD
+export interface BillingService {
+  getEntitlement: () => Promise<{ premium: boolean }>;
+}

@@ -1,0 +1,38 @@
+import { createEmptyDatabase } from '@tests/create-test-database';
+
+async function createNumbersDatabase() {
+  const database = await createEmptyDatabase();
+  await database.execAsync('CREATE TABLE numbers (value INTEGER PRIMARY KEY)');
+  return database;
+}
+
+it('rolls back a transaction whose task throws', async () => {
+  const database = await createNumbersDatabase();
+
+  const transaction = database.runTransaction(async (executor) => {
+    await executor.runAsync('INSERT INTO numbers VALUES (?)', [1]);
+    throw new Error('task failed');
+  });
+
+  await expect(transaction).rejects.toThrow('task failed');
+  expect(await database.getAllAsync('SELECT value FROM numbers', [])).toEqual([]);
+});
+
+it('keeps a write that is issued during a failing transaction', async () => {
+  const database = await createNumbersDatabase();
+
+  await Promise.allSettled([
+    database.runTransaction((executor) =>
+      executor.execAsync('INSERT INTO numbers VALUES (1), (1)'),
+    ),
+    database.runAsync('INSERT INTO numbers VALUES (?)', [2]),
+  ]);
+
+  expect(await database.getAllAsync('SELECT value FROM numbers', [])).toEqual([{ value: 2 }]);
+});
+
+it('enables foreign keys', async () => {
+  const database = await createEmptyDatabase();
+
+  expect(await database.getFirstAsync('PRAGMA foreign_keys', [])).toEqual({ foreign_keys: 1 });
+});

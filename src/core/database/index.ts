@@ -1,0 +1,2 @@
+export { createDatabase, type Database, type SqlExecutor } from './database';
+export { migrateDatabase, NewerSchemaError } from './migrate-database';

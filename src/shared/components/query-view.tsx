@@ -1,0 +1,32 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { SkeletonList } from './skeleton';
+
+interface QueryViewProps<Data> {
+  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the loading and error states of a query on local data. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  if (!query.isError) return <SkeletonList />;
+
+  return (
+    <EmptyState
+      pose="roll"
+      title="That didn’t load"
+      message="Roundcall couldn’t read your phone’s storage. Nothing is lost."
+    >
+      <Button
+        label="Try again"
+        icon={RotateCw}
+        variant="secondary"
+        onPress={() => query.refetch()}
+      />
+    </EmptyState>
+  );
+}

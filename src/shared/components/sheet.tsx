@@ -1,0 +1,104 @@
+import { useThemeColors } from '@core/theme';
+import { type SheetDetent, TrueSheet } from '@lodev09/react-native-true-sheet';
+import X from 'lucide-react-native/icons/x';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+const CONTENT_HEIGHT_DETENTS: SheetDetent[] = ['auto'];
+const TALL_DETENTS: SheetDetent[] = [0.88];
+
+interface SheetProps extends PropsWithChildren {
+  isOpen: boolean;
+  /** Called when the user closes the sheet: by its button, a swipe, the backdrop or Android Back. */
+  onClose: () => void;
+  /** Called after the sheet has left the screen, whatever closed it. Navigate from here. */
+  onDismissed?: () => void;
+  title: string;
+  subtitle?: string;
+  footer?: ReactNode;
+  /** A tall sheet whose children include a ScrollView or FlatList. The default fits its content. */
+  isScrollable?: boolean;
+}
+
+export function Sheet({
+  isOpen,
+  onClose,
+  onDismissed,
+  title,
+  subtitle,
+  footer,
+  isScrollable = false,
+  children,
+}: SheetProps): ReactNode {
+  const colors = useThemeColors();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<TrueSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The native sheet stays mounted until its dismissal animation ends.
+  const [isMounted, setIsMounted] = useState(isOpen);
+  if (isOpen && !isMounted) setIsMounted(true);
+
+  const handleDismissed = useEffectEvent(() => {
+    setIsMounted(false);
+    onDismissed?.();
+  });
+  useEffect(() => {
+    if (isOpen) void sheetRef.current?.present();
+    else void sheetRef.current?.dismiss().then(() => handleDismissed());
+  }, [isOpen]);
+
+  if (!isMounted) return null;
+
+  const header = (
+    <View className="flex-row items-center gap-3 px-4 pb-3 pt-5">
+      <View className="flex-1">
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </View>
+      <IconButton icon={X} label="Close" onPress={onClose} />
+    </View>
+  );
+  const footerView = (
+    <View
+      className="gap-2 bg-card px-4 pt-3"
+      style={{ paddingBottom: Math.max(insets.bottom + 4, 16) }}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <TrueSheet
+      ref={sheetRef}
+      detents={isScrollable ? TALL_DETENTS : CONTENT_HEIGHT_DETENTS}
+      scrollable={isScrollable}
+      insetAdjustment="never"
+      cornerRadius={28}
+      backgroundColor={colors.card}
+      accessibilityOptions={{ paneTitle: title }}
+      onDidDismiss={isOpen ? onClose : undefined}
+      header={header}
+      // TrueSheet's footer floats over the content, which is padded by its height.
+      footer={isScrollable ? footerView : undefined}
+    >
+      <View className="gap-3 px-4" style={isScrollable && { flex: 1, paddingBottom: footerHeight }}>
+        {children}
+      </View>
+      {!isScrollable && footerView}
+    </TrueSheet>
+  );
+}

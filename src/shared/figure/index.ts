@@ -1,0 +1,2 @@
+export { Figure, type FigureProps } from './figure';
+export type { PoseName } from './pose';

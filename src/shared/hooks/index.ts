@@ -1,0 +1,2 @@
+export { useAnnouncement } from './use-announcement';
+export { useForegroundEffect } from './use-foreground-effect';
