@@ -1,0 +1,47 @@
+import { expect, type Page } from '@playwright/test';
+
+import { API_PORT } from './api-server';
+
+/** Opens a fresh install, on the safety notice. */
+export async function launchApp(page: Page) {
+  await page.goto(`/?apiPort=${API_PORT}`);
+  await page.waitForFunction(() => 'roundcallDev' in globalThis);
+}
+
+/** Opens a fresh install and accepts the safety notice. */
+export async function openApp(page: Page, { isPremium = false } = {}) {
+  await launchApp(page);
+  await pressButton(page, 'I understand');
+  await expectHeading(page, 'Train');
+  if (isPremium) await page.evaluate(() => roundcallDev.billing.grantPremium());
+}
+
+export async function restartApp(page: Page) {
+  await page.reload();
+  await expect(page.getByText('Train', { exact: true }).first()).toBeVisible();
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Ignores the screens that the navigator keeps mounted under the current one. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).click();
+}
+
+export async function selectOption(page: Page, name: string) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function expectHeading(page: Page, name: string | RegExp) {
+  await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+}

@@ -1,0 +1,4 @@
+import type { Workout } from '@features/workouts/domain';
+
+// SCAFFOLD
+export const CAMP_WORKOUTS: Workout[] = [];

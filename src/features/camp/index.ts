@@ -1,0 +1,1 @@
+export { CampScreen } from './screens/camp-screen';

@@ -1,0 +1,33 @@
+import type { Discipline, Focus, Level, Movement } from '@core/training';
+import { getStrike, type StrikeCode } from '@features/strikes/domain';
+import uniq from 'lodash/uniq';
+
+export interface Combination {
+  id: string;
+  name: string;
+  discipline: Discipline;
+  level: Level;
+  strikes: StrikeCode[];
+  focusTags: Focus[];
+  coachingNote: string | null;
+  source: 'bundled' | 'user';
+  /** Set when the combination is the adaptation of a finish study. */
+  finishId: string | null;
+  /** Epoch milliseconds; 0 for bundled combinations. */
+  createdAt: number;
+}
+
+export function getMovements(strikeCodes: readonly StrikeCode[]): Movement[] {
+  return uniq(strikeCodes.map((code) => getStrike(code).movement));
+}
+
+/** The compatibility rule for finish import, "Add to workout" and the editor's picker. */
+export function isCompatible(
+  combinationDiscipline: Discipline,
+  workoutDiscipline: Discipline,
+): boolean {
+  return (
+    combinationDiscipline === workoutDiscipline ||
+    (combinationDiscipline === 'kickboxing' && workoutDiscipline === 'muay_thai')
+  );
+}

@@ -1,0 +1,6 @@
+export { listCombinations, upsertCombinations } from './combination-repository';
+export { FinishBadge, FinishStudyLink } from './components/finish-badge';
+export { useCombinations } from './hooks/use-combinations';
+export { CombinationBuilderScreen } from './screens/combination-builder-screen';
+export { CombinationDetailScreen } from './screens/combination-detail-screen';
+export { LibraryScreen } from './screens/library-screen';

@@ -1,0 +1,4 @@
+import type { Combination } from '@features/combinations/domain';
+
+// SCAFFOLD
+export const FINISH_ADAPTATIONS: Combination[] = [];

@@ -1,0 +1,2 @@
+export { GeneratorPreviewScreen } from './screens/generator-preview-screen';
+export { GeneratorScreen } from './screens/generator-screen';

@@ -1,0 +1,2 @@
+export { HistoryDetailScreen } from './screens/history-detail-screen';
+export { HistoryScreen } from './screens/history-screen';

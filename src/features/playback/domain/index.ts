@@ -1,0 +1,1 @@
+export { getCalloutIntervalMs, getTotalDurationSec } from './timing';

@@ -1,0 +1,2 @@
+export { CreditsScreen } from './screens/credits-screen';
+export { MeScreen } from './screens/me-screen';

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SessionRecovery(): null {
+  return null;
+}

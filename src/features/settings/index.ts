@@ -1,0 +1,2 @@
+export { preloadSettings, useSettings, useUpdateSettings } from './hooks/use-settings';
+export { getSettings, saveSettings } from './settings-repository';

@@ -1,0 +1,1 @@
+export { getStrike, getTechniqueNote, type Strike, type StrikeCode, STRIKES } from './strike';

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SubscriptionSection(): null {
+  return null;
+}

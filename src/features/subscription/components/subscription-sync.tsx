@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SubscriptionSync(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function VoiceRow(): null {
+  return null;
+}

@@ -1,0 +1,20 @@
+import starters from '../content/starters.json';
+import structured from '../content/structured.json';
+import type { Workout } from './workout';
+
+export type WorkoutContent = Omit<Workout, 'kind' | 'rounds' | 'premium' | 'updatedAt'>;
+
+export function createBundledWorkout(content: WorkoutContent, kind: Workout['kind']): Workout {
+  return {
+    ...content,
+    kind,
+    rounds: content.roundPlans.length,
+    premium: kind !== 'starter',
+    updatedAt: 0,
+  };
+}
+
+export const BUNDLED_WORKOUTS = [
+  ...(starters as WorkoutContent[]).map((content) => createBundledWorkout(content, 'starter')),
+  ...(structured as WorkoutContent[]).map((content) => createBundledWorkout(content, 'structured')),
+];

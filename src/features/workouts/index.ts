@@ -1,0 +1,5 @@
+export { useWorkout, useWorkouts } from './hooks/use-workouts';
+export { AddToWorkoutScreen } from './screens/add-to-workout-screen';
+export { MyWorkoutsScreen } from './screens/my-workouts-screen';
+export { WorkoutEditorScreen } from './screens/workout-editor-screen';
+export { findWorkout, listWorkouts, upsertWorkouts } from './workout-repository';

@@ -1,0 +1,42 @@
+import type { Combination } from '@features/combinations/domain';
+import type { Workout } from '@features/workouts/domain';
+
+export function buildCombination(overrides: Partial<Combination> = {}): Combination {
+  return {
+    id: 'test-combination',
+    name: 'Test Combination',
+    discipline: 'boxing',
+    level: 'beginner',
+    strikes: ['jab', 'cross'],
+    focusTags: ['speed'],
+    coachingNote: null,
+    source: 'user',
+    finishId: null,
+    createdAt: 1,
+    ...overrides,
+  };
+}
+
+export function buildWorkout(
+  combinationIdsByRound: string[][],
+  overrides: Partial<Workout> = {},
+): Workout {
+  return {
+    id: 'test-workout',
+    name: 'Test Workout',
+    kind: 'saved',
+    discipline: 'boxing',
+    level: 'beginner',
+    focus: 'speed',
+    pace: 'medium',
+    rounds: combinationIdsByRound.length,
+    workSec: 60,
+    restSec: 30,
+    tempo: 1,
+    roundPlans: combinationIdsByRound.map((combinationIds) => ({ combinationIds, theme: null })),
+    premium: true,
+    purpose: null,
+    updatedAt: 1,
+    ...overrides,
+  };
+}
