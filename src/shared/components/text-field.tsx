@@ -9,7 +9,7 @@ import {
 import { Section } from './section';
 
 const getInputClass = tva({
-  base: 'min-h-[52px] rounded-2xl border border-transparent bg-control-background px-4 font-body text-[16px] text-text outline-0',
+  base: 'min-h-[52px] rounded-2xl border border-transparent bg-control-background px-4 font-body text-[16px] text-text outline-0 placeholder:text-text-secondary',
   variants: { isInvalid: { true: 'border-error', false: 'focus:border-text-secondary' } },
 });
 
@@ -32,7 +32,6 @@ export function TextInput({
     <NativeTextInput
       aria-label={label}
       className={getInputClass({ isInvalid, class: className })}
-      placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       maxFontSizeMultiplier={2}
       {...props}
