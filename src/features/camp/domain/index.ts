@@ -1,4 +1,8 @@
-import type { Workout } from '@features/workouts/domain';
-
-// SCAFFOLD
-export const CAMP_WORKOUTS: Workout[] = [];
+export {
+  CAMP_PHASE_LABELS,
+  CAMP_PHASES,
+  CAMP_WORKOUTS,
+  type CampPhase,
+  type CampSession,
+  findCampSession,
+} from './camp-sessions';
