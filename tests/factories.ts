@@ -1,4 +1,5 @@
 import type { Combination } from '@features/combinations/domain';
+import type { SessionRecord } from '@features/history/domain';
 import type { Workout } from '@features/workouts/domain';
 
 export function buildCombination(overrides: Partial<Combination> = {}): Combination {
@@ -37,6 +38,26 @@ export function buildWorkout(
     premium: true,
     purpose: null,
     updatedAt: 1,
+    ...overrides,
+  };
+}
+
+export function buildSessionRecord(overrides: Partial<SessionRecord> = {}): SessionRecord {
+  const startedAt = overrides.startedAt ?? Date.now();
+  return {
+    id: `session-${startedAt}`,
+    workoutId: 'starter',
+    workoutName: 'Starter Workout',
+    discipline: 'boxing',
+    startedAt,
+    endedAt: startedAt + 430_000,
+    durationSec: 430,
+    roundsPlanned: 3,
+    roundsFinished: 3,
+    workSecDone: 360,
+    strikeCounts: { punch: 120, defense: 8 },
+    status: 'completed',
+    campSessionId: null,
     ...overrides,
   };
 }

@@ -24,3 +24,4 @@ export { TextField, TextInput } from './text-field';
 export { SAVE_FAILED_NOTICE, ToastProvider, useShowToast } from './toast';
 export { UnsavedChangesGuard } from './unsaved-changes-guard';
 export { Wheel } from './wheel';
+export { WeekdayCircle } from './weekday-circle';

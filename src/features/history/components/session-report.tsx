@@ -1,0 +1,31 @@
+import { SegmentedProgress, StatTile } from '@shared/components';
+import { formatDuration } from '@shared/format';
+import sum from 'lodash/sum';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { SessionRecord } from '../domain';
+import { MovementBreakdown } from './movement-breakdown';
+
+/** The figures of one session. `children` go between the stat tiles and the movement breakdown. */
+export function SessionReport({
+  record,
+  children,
+}: PropsWithChildren<{ record: SessionRecord }>): ReactNode {
+  return (
+    <>
+      <SegmentedProgress
+        label="Rounds finished"
+        segmentCount={record.roundsPlanned}
+        filledCount={record.roundsFinished}
+      />
+      <View className="flex-row gap-2">
+        <StatTile label="Rounds" value={`${record.roundsFinished}/${record.roundsPlanned}`} />
+        <StatTile label="Work time" value={formatDuration(record.workSecDone)} />
+        <StatTile label="Strikes called" value={String(sum(Object.values(record.strikeCounts)))} />
+      </View>
+      {children}
+      <MovementBreakdown strikeCounts={record.strikeCounts} />
+    </>
+  );
+}
