@@ -1,4 +1,12 @@
 export { BUNDLED_WORKOUTS, createBundledWorkout, type WorkoutContent } from './bundled-workouts';
+export { createSavedCopy } from './saved-copy';
+export {
+  TIMING_FIELD_NAMES,
+  TIMING_FIELDS,
+  type TimingFieldName,
+  timingSchema,
+  type WorkoutTiming,
+} from './timing';
 export {
   formatWorkoutLength,
   getCombinationsByRound,
