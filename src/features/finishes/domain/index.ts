@@ -1,4 +1,2 @@
-import type { Combination } from '@features/combinations/domain';
-
-// SCAFFOLD
-export const FINISH_ADAPTATIONS: Combination[] = [];
+export { findFinish, FINISH_ADAPTATIONS, FINISHES } from './bundled-finishes';
+export { type Finish, FINISH_DISCIPLINES } from './finish';
