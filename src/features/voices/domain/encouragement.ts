@@ -1,0 +1,11 @@
+import type { Discipline } from '@core/training';
+
+import encouragementJson from '../content/encouragement.json';
+
+export interface EncouragementLine {
+  clipId: string;
+  text: string;
+  disciplines: Discipline[];
+}
+
+export const ENCOURAGEMENT_LINES = encouragementJson as EncouragementLine[];
