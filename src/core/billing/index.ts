@@ -1,4 +1,14 @@
-// SCAFFOLD
-export interface BillingService {
-  getEntitlement: () => Promise<{ premium: boolean }>;
-}
+export type {
+  BillingService,
+  Entitlement,
+  PurchaseOutcome,
+  PurchaseProof,
+  StoreEntitlement,
+} from './billing-service';
+export {
+  type BillingPeriod,
+  createPlan,
+  formatBillingInterval,
+  formatPhaseDuration,
+  type Plan,
+} from './plan';

@@ -1,0 +1,35 @@
+import type { Entitlement } from '@core/billing';
+import { millisecondsInDay } from 'date-fns/constants';
+
+const CACHE_LIFETIME_MS = 7 * millisecondsInDay;
+/** Tolerates a corrected clock, without letting a clock set back extend the cache for long. */
+const MAX_CLOCK_ROLLBACK_MS = millisecondsInDay;
+
+export type EntitlementSource = 'store' | 'account';
+
+export interface CachedEntitlement extends Entitlement {
+  source: EntitlementSource;
+  lastCheckedAt: number;
+}
+
+export type PremiumStatus =
+  | { kind: 'active'; source: EntitlementSource; expiresAt: number | null }
+  /** The last answer was Premium, but it is no longer valid and needs a new check. */
+  | { kind: 'unconfirmed' }
+  | { kind: 'inactive' };
+
+function isCacheValid({ lastCheckedAt }: CachedEntitlement, nowMs: number): boolean {
+  const ageMs = nowMs - lastCheckedAt;
+  return ageMs >= -MAX_CLOCK_ROLLBACK_MS && ageMs <= CACHE_LIFETIME_MS;
+}
+
+/** Ignores `expiresAt`, because a subscription may have renewed while the phone was offline. */
+export function getPremiumStatus(entitlements: CachedEntitlement[], nowMs: number): PremiumStatus {
+  const premiumEntitlements = entitlements.filter(({ premium }) => premium);
+  if (premiumEntitlements.length === 0) return { kind: 'inactive' };
+
+  const valid = premiumEntitlements.filter((entitlement) => isCacheValid(entitlement, nowMs));
+  const active = valid.find(({ source }) => source === 'store') ?? valid[0];
+  if (!active) return { kind: 'unconfirmed' };
+  return { kind: 'active', source: active.source, expiresAt: active.expiresAt };
+}

@@ -1,0 +1,55 @@
+import { useAppNavigation } from '@core/routes';
+import { useServices } from '@core/services';
+import {
+  useMutation,
+  type UseMutationOptions,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+
+import { assertPremium, PremiumRequiredError } from '../premium-gate';
+import { invalidatePremiumStatus } from './use-premium-status';
+
+interface PremiumMutationOptions<Data, Variables> extends UseMutationOptions<
+  Data,
+  Error,
+  Variables
+> {
+  mutationFn: (variables: Variables) => Promise<Data>;
+  /** Lets one call through without Premium, such as the first Starter Workout. */
+  isExempt?: (variables: Variables) => boolean | Promise<boolean>;
+}
+
+/**
+ * A mutation that checks the gate before it runs. A refusal opens the Paywall and resets the
+ * mutation: it is not reported, does not call `onError` and never sets `isError`.
+ */
+export function usePremiumMutation<Data, Variables = void>({
+  mutationFn,
+  isExempt,
+  onError,
+  meta: { errorCategory = 'database' } = {},
+  ...options
+}: PremiumMutationOptions<Data, Variables>): UseMutationResult<Data, Error, Variables> {
+  const services = useServices();
+  const navigation = useAppNavigation();
+
+  const mutation = useMutation({
+    ...options,
+    meta: { errorCategory: null },
+    mutationFn: async (variables: Variables) => {
+      if (!(await isExempt?.(variables))) await assertPremium(services);
+      return mutationFn(variables);
+    },
+    onError: async (error, variables, onMutateResult, context): Promise<void> => {
+      if (error instanceof PremiumRequiredError) {
+        await invalidatePremiumStatus(context.client);
+        mutation.reset();
+        navigation.navigate('Paywall');
+        return;
+      }
+      if (errorCategory) services.crashReporter.recordError(errorCategory, error);
+      await onError?.(error, variables, onMutateResult, context);
+    },
+  });
+  return mutation;
+}
