@@ -1,2 +1,4 @@
 export { StrikeChip, StrikeChips } from './components/strike-chips';
-export { StrikeFigure, StrikeThumbnail } from './components/strike-figure';
+export { AnimatedStrikeFigure, StrikeFigure, StrikeThumbnail } from './components/strike-figure';
+export { StrikeSheet } from './components/strike-sheet';
+export { TechniqueNote } from './components/technique-note';

@@ -1,2 +1,4 @@
-export { Figure, type FigureProps } from './figure';
+export { AnimatedFigure, type AnimatedFigureProps } from './animated-figure';
+export { Figure } from './figure';
+export type { FigureProps } from './figure-canvas';
 export type { PoseName } from './pose';

@@ -1,0 +1,17 @@
+import type { Discipline } from '@core/training';
+import { joinMetadata } from '@shared/format';
+import capitalize from 'lodash/capitalize';
+import compact from 'lodash/compact';
+
+import type { Strike } from './strike';
+
+/** Formats the line under a strike's label: `Kizami-zuki · Punch to the head`. */
+export function formatStrikeDetails(strike: Strike, discipline?: Discipline): string {
+  const movement = capitalize(strike.movement);
+  return joinMetadata(
+    ...compact([
+      discipline === 'karate' && strike.japaneseName,
+      strike.target === 'none' ? movement : `${movement} to the ${strike.target}`,
+    ]),
+  );
+}
