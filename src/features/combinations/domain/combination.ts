@@ -1,5 +1,5 @@
-import type { Discipline, Focus, Level, Movement } from '@core/training';
-import { getStrike, type StrikeCode } from '@features/strikes/domain';
+import { type Discipline, type Focus, type Level, type Movement, MOVEMENTS } from '@core/training';
+import { getStrike, listDisciplineStrikes, type StrikeCode } from '@features/strikes/domain';
 import uniq from 'lodash/uniq';
 
 export interface Combination {
@@ -19,6 +19,12 @@ export interface Combination {
 
 export function getMovements(strikeCodes: readonly StrikeCode[]): Movement[] {
   return uniq(strikeCodes.map((code) => getStrike(code).movement));
+}
+
+/** Returns the movements that at least one of `disciplines` has a strike for. */
+export function getDisciplineMovements(disciplines: readonly Discipline[]): Movement[] {
+  const strikes = disciplines.flatMap(listDisciplineStrikes);
+  return MOVEMENTS.filter((movement) => strikes.some((strike) => strike.movement === movement));
 }
 
 /** The compatibility rule for finish import, "Add to workout" and the editor's picker. */

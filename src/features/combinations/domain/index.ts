@@ -1,2 +1,13 @@
 export { BUNDLED_COMBINATIONS } from './bundled-combinations';
-export { type Combination, getMovements, isCompatible } from './combination';
+export {
+  type Combination,
+  getDisciplineMovements,
+  getMovements,
+  isCompatible,
+} from './combination';
+export {
+  createSearchIndex,
+  EMPTY_SEARCH_CRITERIA,
+  searchCombinations,
+  type SearchCriteria,
+} from './search';

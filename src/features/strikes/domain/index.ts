@@ -1,3 +1,11 @@
 export { getSignatureStrike } from './signature-strike';
-export { getStrike, getTechniqueNote, type Strike, type StrikeCode, STRIKES } from './strike';
+export {
+  getStrike,
+  getTechniqueNote,
+  listDisciplineStrikes,
+  SIDE_NAMES_BY_STANCE,
+  type Strike,
+  type StrikeCode,
+  STRIKES,
+} from './strike';
 export { formatStrikeDetails } from './strike-details';

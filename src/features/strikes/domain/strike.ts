@@ -27,6 +27,11 @@ export interface Strike {
 
 export const STRIKES = strikesJson as Strike[];
 
+export const SIDE_NAMES_BY_STANCE = {
+  orthodox: { lead: 'left', rear: 'right' },
+  southpaw: { lead: 'right', rear: 'left' },
+};
+
 const STRIKES_BY_CODE = new Map(STRIKES.map((strike) => [strike.code, strike]));
 
 export function getStrike(code: StrikeCode): Strike {
@@ -35,9 +40,13 @@ export function getStrike(code: StrikeCode): Strike {
   return strike;
 }
 
+export function listDisciplineStrikes(discipline: Discipline): Strike[] {
+  return STRIKES.filter((strike) => strike.disciplines.includes(discipline));
+}
+
 export function getTechniqueNote(strike: Strike, stance: Stance): string[] {
-  const [leadSide, rearSide] = stance === 'orthodox' ? ['left', 'right'] : ['right', 'left'];
+  const { lead, rear } = SIDE_NAMES_BY_STANCE[stance];
   return strike.techniqueNote.map((line) =>
-    line.replaceAll('{lead}', leadSide).replaceAll('{rear}', rearSide),
+    line.replaceAll('{lead}', lead).replaceAll('{rear}', rear),
   );
 }

@@ -1,0 +1,88 @@
+import type { Discipline, Movement } from '@core/training';
+import type { Stance } from '@features/settings/domain';
+
+import { type Combination, getMovements } from './combination';
+import { parseSearchTerms, type SearchTerm } from './search-terms';
+import { normalizeSearchText } from './search-text';
+
+export interface SearchCriteria {
+  query: string;
+  /** `null` selects all disciplines. */
+  discipline: Discipline | null;
+  /** A result contains every one of these. */
+  movements: Movement[];
+  isUserOnly: boolean;
+}
+
+export const EMPTY_SEARCH_CRITERIA: SearchCriteria = {
+  query: '',
+  discipline: null,
+  movements: [],
+  isUserOnly: false,
+};
+
+interface SearchEntry {
+  combination: Combination;
+  normalizedName: string;
+  movements: Movement[];
+}
+
+/** How closely the terms fit the strikes: all of them, an unbroken run, or a run with gaps. */
+type MatchQuality = 'exact' | 'contiguous' | 'sparse';
+
+/** Precomputes the values that do not depend on the query. */
+export function createSearchIndex(combinations: readonly Combination[]): SearchEntry[] {
+  return combinations.map((combination) => ({
+    combination,
+    normalizedName: normalizeSearchText(combination.name),
+    movements: getMovements(combination.strikes),
+  }));
+}
+
+function matchesFilters(entry: SearchEntry, criteria: SearchCriteria): boolean {
+  return (
+    (criteria.discipline === null || entry.combination.discipline === criteria.discipline) &&
+    (!criteria.isUserOnly || entry.combination.source === 'user') &&
+    criteria.movements.every((movement) => entry.movements.includes(movement))
+  );
+}
+
+/** Every term must match, and the terms that match strikes must match them in order. */
+function matchTerms(entry: SearchEntry, terms: readonly SearchTerm[]): MatchQuality | null {
+  const { strikes } = entry.combination;
+  const strikeTerms = terms.filter(
+    (term) => term.isStrikeName || !entry.normalizedName.includes(term.text),
+  );
+  let matchedTermCount = 0;
+  for (const code of strikes) {
+    if (strikeTerms[matchedTermCount]?.strikeCodes.has(code)) matchedTermCount++;
+  }
+  if (matchedTermCount < strikeTerms.length) return null;
+  if (matchedTermCount === strikes.length) return 'exact';
+
+  const isContiguous = strikes.some((_code, startIndex) =>
+    strikeTerms.every((term, offset) => term.strikeCodes.has(strikes[startIndex + offset] ?? '')),
+  );
+  return isContiguous ? 'contiguous' : 'sparse';
+}
+
+/** Returns the closest matches first, and equal matches in the order of the index. */
+export function searchCombinations(
+  index: readonly SearchEntry[],
+  criteria: SearchCriteria,
+  stance: Stance,
+): Combination[] {
+  const terms = parseSearchTerms(criteria.query, stance);
+  const hasFreeText = terms.some((term) => !term.isStrikeName);
+  const namePhrase = ` ${normalizeSearchText(criteria.query)}`;
+  const results: Record<MatchQuality, Combination[]> = { exact: [], contiguous: [], sparse: [] };
+
+  for (const entry of index) {
+    if (!matchesFilters(entry, criteria)) continue;
+    // A name such as "Full Turn" must be found although "turn" alone names a strike.
+    const matchesName = hasFreeText && ` ${entry.normalizedName}`.includes(namePhrase);
+    const quality = matchesName ? 'exact' : matchTerms(entry, terms);
+    if (quality) results[quality].push(entry.combination);
+  }
+  return results.exact.concat(results.contiguous, results.sparse);
+}
