@@ -1,11 +1,44 @@
-import type { CreateAudioPlayer } from '@core/audio';
+import type { AudioPlayer, AudioPlayerStatus, CreateAudioPlayer } from '@core/audio';
 import { createPhoneAudioPlayer } from '@core/audio/phone-audio-player';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
+/** The real player, with controls that act on it without the app's knowledge, as the OS does. */
 export interface ControlledAudio {
+  /** While `isFailing` is true, creating a player rejects. */
+  state: StoreApi<{ isFailing: boolean }>;
   createAudioPlayer: CreateAudioPlayer;
+  /** Returns `undefined` when no player exists. */
+  getStatus: () => AudioPlayerStatus | undefined;
+  raiseInterruption: () => void;
+  /** Resumes the player, as the OS does when a call ends. */
+  endInterruption: () => void;
+  /** Takes effect only during playback: Resume returns to the saved position. */
+  seekForward: (durationMs: number) => Promise<void>;
 }
 
-// SCAFFOLD
 export function createControlledAudio(): ControlledAudio {
-  return { createAudioPlayer: createPhoneAudioPlayer };
+  const state = createStore(() => ({ isFailing: false }));
+  let activePlayer: AudioPlayer | undefined;
+
+  return {
+    state,
+    async createAudioPlayer(uri, onEvent) {
+      if (state.getState().isFailing) throw new Error('Simulated audio player failure');
+      const player = await createPhoneAudioPlayer(uri, onEvent);
+      activePlayer = player;
+      return {
+        ...player,
+        release() {
+          if (activePlayer === player) activePlayer = undefined;
+          player.release();
+        },
+      };
+    },
+    getStatus: () => activePlayer?.getStatus(),
+    raiseInterruption: () => activePlayer?.pause(),
+    endInterruption: () => activePlayer?.play(),
+    async seekForward(durationMs) {
+      await activePlayer?.seekTo(activePlayer.getStatus().positionMs + durationMs);
+    },
+  };
 }

@@ -1,1 +1,13 @@
-export { getCalloutIntervalMs, getTotalDurationSec } from './timing';
+export { buildPreviewTimeline } from './build-preview-timeline';
+export { buildTimeline, type TimelineOptions } from './build-timeline';
+export { isAudioError, type PauseReason, type PlaybackState } from './playback-state';
+export { getTrackByteCount, renderTrack } from './render-track';
+export { countCalledCombinations, getCalledNumber, type RoundOptions } from './schedule-callouts';
+export {
+  type Callout,
+  findActiveStrikeIndex,
+  type Phase,
+  type PhaseKind,
+  type Timeline,
+} from './timeline';
+export { COUNTDOWN_MS, getCalloutIntervalMs, getTotalDurationSec } from './timing';

@@ -1,6 +1,9 @@
 import type { Pace } from '@core/training';
 import { DEFAULT_SETTINGS } from '@features/settings/domain';
 
+/** The spoken countdown at the end of Get ready and Rest. */
+export const COUNTDOWN_MS = 3000;
+
 const BASE_INTERVAL_MS: Record<Pace, number> = { slow: 6000, medium: 4000, fast: 2500 };
 
 /** Returns the interval between the end of one callout and the start of the next. */

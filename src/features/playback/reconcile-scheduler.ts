@@ -1,0 +1,53 @@
+import type { Clock } from '@core/clock';
+import sortedLastIndex from 'lodash/sortedLastIndex';
+import { AppState, type NativeEventSubscription } from 'react-native';
+
+import { getClockPositionMs, type PlaybackState } from './domain/playback-state';
+import { listDisplayChangeTimesMs, type Timeline } from './domain/timeline';
+
+const START_POLL_INTERVAL_MS = 20;
+const SECOND_MS = 1000;
+
+interface ReconcileScheduler {
+  /** Replaces the pending call with the next one that `state` needs. */
+  schedule: (state: PlaybackState) => void;
+  cancel: () => void;
+}
+
+/**
+ * Calls `reconcile` when the display next changes, and when the app returns to the foreground.
+ * No sound depends on these calls.
+ */
+export function createReconcileScheduler(
+  timeline: Timeline,
+  clock: Clock,
+  reconcile: () => void,
+): ReconcileScheduler {
+  const changeTimesMs = listDisplayChangeTimesMs(timeline);
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  let appStateSubscription: NativeEventSubscription | undefined;
+
+  function getDelayMs(state: PlaybackState): number {
+    if (state.status === 'starting') return START_POLL_INTERVAL_MS;
+    if (state.status !== 'running') return SECOND_MS;
+    const nextSecondMs = (Math.floor(state.elapsedMs / SECOND_MS) + 1) * SECOND_MS;
+    const nextChangeMs = changeTimesMs[sortedLastIndex(changeTimesMs, state.elapsedMs)] ?? Infinity;
+    const positionMs = getClockPositionMs(state, clock.getMonotonicMs());
+    return Math.ceil(Math.min(nextSecondMs, nextChangeMs) - positionMs);
+  }
+
+  return {
+    schedule(state) {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(reconcile, getDelayMs(state));
+      appStateSubscription ??= AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') reconcile();
+      });
+    },
+    cancel() {
+      clearTimeout(timeoutId);
+      appStateSubscription?.remove();
+      appStateSubscription = undefined;
+    },
+  };
+}
