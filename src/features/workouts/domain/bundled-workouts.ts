@@ -1,5 +1,8 @@
+import boxing from '../content/boxing.json';
+import karate from '../content/karate.json';
+import kickboxing from '../content/kickboxing.json';
+import muayThai from '../content/muay-thai.json';
 import starters from '../content/starters.json';
-import structured from '../content/structured.json';
 import type { Workout } from './workout';
 
 export type WorkoutContent = Omit<Workout, 'kind' | 'rounds' | 'premium' | 'updatedAt'>;
@@ -13,6 +16,8 @@ export function createBundledWorkout(content: WorkoutContent, kind: Workout['kin
     updatedAt: 0,
   };
 }
+
+const structured = [...boxing, ...muayThai, ...kickboxing, ...karate];
 
 export const BUNDLED_WORKOUTS = [
   ...(starters as WorkoutContent[]).map((content) => createBundledWorkout(content, 'starter')),
