@@ -1,3 +1,4 @@
+import type { Discipline } from '@core/training';
 import { createBundledWorkout, type Workout, type WorkoutContent } from '@features/workouts/domain';
 
 import boxing from '../content/boxing.json';
@@ -33,11 +34,15 @@ function createCampSession({ phase, ...content }: CampSessionContent, index: num
   };
 }
 
-export const CAMP_SESSIONS = [boxing, muayThai, kickboxing, karate].flatMap((contents) =>
+const CAMP_SESSIONS = [boxing, muayThai, kickboxing, karate].flatMap((contents) =>
   (contents as CampSessionContent[]).map(createCampSession),
 );
 
 export const CAMP_WORKOUTS = CAMP_SESSIONS.map((session) => session.workout);
+
+export function listCampSessions(discipline: Discipline): CampSession[] {
+  return CAMP_SESSIONS.filter((session) => session.workout.discipline === discipline);
+}
 
 export function findCampSession(workoutId: string): CampSession | undefined {
   return CAMP_SESSIONS.find((session) => session.id === workoutId);
