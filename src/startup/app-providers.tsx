@@ -1,6 +1,7 @@
 import { createQueryClient } from '@core/query';
 import { type AppServices, ServicesContext } from '@core/services';
 import { ThemeProvider } from '@core/theme';
+import { ReminderSync } from '@features/reminders';
 import { SubscriptionSync } from '@features/subscription';
 import { TrueSheetProvider } from '@lodev09/react-native-true-sheet';
 import { ToastProvider } from '@shared/components';
@@ -29,6 +30,7 @@ export function AppProviders({
                   <ToastProvider>
                     <StartupGate>
                       <SubscriptionSync />
+<ReminderSync />
                       {children}
                     </StartupGate>
                   </ToastProvider>

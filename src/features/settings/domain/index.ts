@@ -7,6 +7,8 @@ export const DEFAULT_VOICE_ID = 'default';
 
 export interface ReminderSettings {
   enabled: boolean;
+  /** True when reminders were turned off because notification permission is missing. */
+  isPermissionDenied: boolean;
   /** ISO 8601 weekdays: 1 is Monday, 7 is Sunday. */
   weekdays: number[];
   /** Local time as `HH:mm`. */
@@ -45,7 +47,7 @@ export const DEFAULT_SETTINGS: Settings = {
   calloutStyle: 'names',
   getReadySec: 10,
   starterUsed: false,
-  reminders: { enabled: false, weekdays: [1, 3, 5], time: '18:00' },
+  reminders: { enabled: false, isPermissionDenied: false, weekdays: [1, 3, 5], time: '18:00' },
   trainDiscipline: null,
   campDiscipline: 'boxing',
   generatorOptions: {
