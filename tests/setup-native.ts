@@ -3,6 +3,8 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setUpTests } from 'react-native-reanimated';
 
+import { resetFakeDevice } from './expo-audio-fake';
+
 jest.mock('@lodev09/react-native-true-sheet', () =>
   jest.requireActual('@lodev09/react-native-true-sheet/mock'),
 );
@@ -19,3 +21,4 @@ jest.mock(
 setUpTests();
 
 beforeEach(() => AsyncStorage.clear());
+beforeEach(resetFakeDevice);

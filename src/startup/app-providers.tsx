@@ -30,7 +30,7 @@ export function AppProviders({
                   <ToastProvider>
                     <StartupGate>
                       <SubscriptionSync />
-<ReminderSync />
+                      <ReminderSync />
                       {children}
                     </StartupGate>
                   </ToastProvider>

@@ -1,8 +1,9 @@
-import { type Database, migrateDatabase } from '@core/database';
+import { migrateDatabase } from '@core/database';
 import { QUERY_KEYS } from '@core/query';
-import { useServices } from '@core/services';
+import { type AppServices, useServices } from '@core/services';
 import { loadFonts } from '@core/theme';
 import { preloadSettings } from '@features/settings';
+import { preloadPremiumStatus } from '@features/subscription';
 import { type QueryClient, useQuery } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
@@ -12,21 +13,22 @@ import { StartupErrorScreen } from './startup-error-screen';
 
 void SplashScreen.preventAutoHideAsync();
 
-async function prepareDatabase(database: Database, queryClient: QueryClient): Promise<void> {
-  await migrateDatabase(database);
-  await installBundledContent(database);
-  await preloadSettings(queryClient, database);
+async function loadLocalData(services: AppServices, queryClient: QueryClient): Promise<void> {
+  await migrateDatabase(services.database);
+  await installBundledContent(services.database);
+  await preloadSettings(queryClient, services.database);
+  await preloadPremiumStatus(queryClient, services);
 }
 
 /** Holds the splash screen until the fonts and the database are ready. */
 export function StartupGate({ children }: PropsWithChildren): ReactNode {
-  const { database } = useServices();
+  const services = useServices();
   const { isPending, error, refetch } = useQuery({
     queryKey: QUERY_KEYS.startup,
     queryFn: async ({ client }) => {
       // A font failure falls back to the system font; the error screen needs the fonts too.
       const fontsSettled = Promise.allSettled([loadFonts()]);
-      await prepareDatabase(database, client).finally(() => fontsSettled);
+      await loadLocalData(services, client).finally(() => fontsSettled);
       return null;
     },
   });

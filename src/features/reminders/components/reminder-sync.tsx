@@ -29,7 +29,12 @@ export function ReminderSync(): null {
         await reminderScheduler.replaceReminders(buildReminders(settings));
       }
     },
-    onError: () => showToast({ tone: 'error', title: 'Reminders weren’t updated', message: 'We’ll try again when you next open Roundcall.' }),
+    onError: () =>
+      showToast({
+        tone: 'error',
+        title: 'Reminders weren’t updated',
+        message: 'We’ll try again when you next open Roundcall.',
+      }),
   });
 
   useEffect(() => {

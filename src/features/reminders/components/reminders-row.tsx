@@ -10,5 +10,12 @@ export function RemindersRow(): ReactNode {
   const navigation = useAppNavigation();
   const { reminders } = useSettings();
 
-  return <ListRow icon={Bell} title="Reminders" subtitle={formatSchedule(reminders)} onPress={() => navigation.navigate('Reminders')} />;
+  return (
+    <ListRow
+      icon={Bell}
+      title="Reminders"
+      subtitle={formatSchedule(reminders)}
+      onPress={() => navigation.navigate('Reminders')}
+    />
+  );
 }

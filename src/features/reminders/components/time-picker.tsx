@@ -6,7 +6,10 @@ import { View } from 'react-native';
 import { formatHour, type TimeOfDay } from '../domain';
 
 const HOUR_OPTIONS = range(24).map((hour) => ({ value: hour, label: formatHour(hour) }));
-const MINUTE_OPTIONS = range(0, 60, 5).map((minute) => ({ value: minute, label: `:${String(minute).padStart(2, '0')}` }));
+const MINUTE_OPTIONS = range(0, 60, 5).map((minute) => ({
+  value: minute,
+  label: `:${String(minute).padStart(2, '0')}`,
+}));
 
 interface TimePickerProps {
   time: TimeOfDay;
@@ -18,10 +21,20 @@ export function TimePicker({ time, onChange }: TimePickerProps): ReactNode {
     <Section label="Time">
       <Card className="flex-row py-1">
         <View className="flex-1">
-          <Wheel label="Hour" options={HOUR_OPTIONS} value={time.hour} onChange={(hour) => onChange({ ...time, hour })} />
+          <Wheel
+            label="Hour"
+            options={HOUR_OPTIONS}
+            value={time.hour}
+            onChange={(hour) => onChange({ ...time, hour })}
+          />
         </View>
         <View className="flex-1">
-          <Wheel label="Minute" options={MINUTE_OPTIONS} value={time.minute} onChange={(minute) => onChange({ ...time, minute })} />
+          <Wheel
+            label="Minute"
+            options={MINUTE_OPTIONS}
+            value={time.minute}
+            onChange={(minute) => onChange({ ...time, minute })}
+          />
         </View>
       </Card>
     </Section>

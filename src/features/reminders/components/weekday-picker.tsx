@@ -18,7 +18,10 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
   }
 
   return (
-    <Section label="Days" error={isRemovalRefused ? 'Keep at least one day, or turn reminders off' : undefined}>
+    <Section
+      label="Days"
+      error={isRemovalRefused ? 'Keep at least one day, or turn reminders off' : undefined}
+    >
       <Card className="flex-row gap-0 px-2 py-1">
         {WEEKDAY_NAMES.map((weekdayName, dayIndex) => (
           <Pressable

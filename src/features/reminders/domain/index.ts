@@ -17,7 +17,10 @@ export function serializeTime({ hour, minute }: TimeOfDay): ReminderSettings['ti
 
 /** Formats in the device locale's 12-hour or 24-hour style. */
 function formatTime({ hour, minute }: TimeOfDay): string {
-  return new Date(2000, 0, 1, hour, minute).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return new Date(2000, 0, 1, hour, minute).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
 }
 
 export function formatHour(hour: number): string {
@@ -27,7 +30,10 @@ export function formatHour(hour: number): string {
 export function formatSchedule({ enabled, weekdays, time }: ReminderSettings): string {
   if (!enabled) return 'Off';
   const dayNames = WEEKDAY_NAMES.filter((_name, dayIndex) => weekdays.includes(dayIndex + 1));
-  const days = dayNames.length === WEEKDAY_NAMES.length ? 'Every day' : dayNames.map((name) => name.slice(0, 3)).join(', ');
+  const days =
+    dayNames.length === WEEKDAY_NAMES.length
+      ? 'Every day'
+      : dayNames.map((name) => name.slice(0, 3)).join(', ');
   return `${days} at ${formatTime(parseTime(time))}`;
 }
 

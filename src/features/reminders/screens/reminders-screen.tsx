@@ -24,7 +24,8 @@ export function RemindersScreen(): ReactNode {
   const { mutate: enableReminders } = useMutation({
     meta: { errorCategory: 'reminders' },
     mutationFn: () => reminderScheduler.requestPermission(),
-    onSettled: (isGranted = false) => updateReminders({ enabled: isGranted, isPermissionDenied: !isGranted }),
+    onSettled: (isGranted = false) =>
+      updateReminders({ enabled: isGranted, isPermissionDenied: !isGranted }),
   });
 
   return (
@@ -45,16 +46,31 @@ export function RemindersScreen(): ReactNode {
           title="Reminders need notifications"
           message="Allow them for Roundcall in your phone’s settings, then turn reminders on again."
         >
-          <Button role="link" label="Open settings" variant="secondary" onPress={() => void openSettings()} />
+          <Button
+            role="link"
+            label="Open settings"
+            variant="secondary"
+            onPress={() => void openSettings()}
+          />
         </Notice>
       )}
       {reminders.enabled ? (
         <>
-          <WeekdayPicker weekdays={reminders.weekdays} onChange={(weekdays) => updateReminders({ weekdays })} />
-          <TimePicker time={parseTime(reminders.time)} onChange={(time) => updateReminders({ time: serializeTime(time) })} />
+          <WeekdayPicker
+            weekdays={reminders.weekdays}
+            onChange={(weekdays) => updateReminders({ weekdays })}
+          />
+          <TimePicker
+            time={parseTime(reminders.time)}
+            onChange={(time) => updateReminders({ time: serializeTime(time) })}
+          />
         </>
       ) : (
-        <EmptyState pose="jab" title="Make it a habit" message="Pick your days and a time, and we’ll tell you when to glove up." />
+        <EmptyState
+          pose="jab"
+          title="Make it a habit"
+          message="Pick your days and a time, and we’ll tell you when to glove up."
+        />
       )}
     </StackScreen>
   );
