@@ -1,0 +1,46 @@
+import { useCampProgress } from '@features/camp';
+import { useSessionRecords, WeekStrip } from '@features/history';
+import { useSettings } from '@features/settings';
+import type { Workout } from '@features/workouts/domain';
+import { useWorkout } from '@features/workouts';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { selectHero } from '../domain/select-hero';
+import { useWorkoutAccess } from '../hooks/use-workout-access';
+import { HeroCard } from './hero-card';
+import { ShortcutTiles } from './shortcut-tiles';
+import { StarterCard } from './starter-card';
+
+export function FeaturedWorkouts({ starter }: { starter: Workout }): ReactNode {
+  const { starterUsed, campDiscipline } = useSettings();
+  const { isLocked, openWorkout } = useWorkoutAccess();
+  const recordsQuery = useSessionRecords();
+  const lastRecord = recordsQuery.data?.[0];
+  const lastWorkoutQuery = useWorkout(lastRecord?.workoutId ?? '');
+  const campProgress = useCampProgress(lastRecord?.discipline ?? campDiscipline).data;
+
+  if (recordsQuery.isPending || lastWorkoutQuery.isPending) {
+    return <View className="h-[340px] rounded-3xl bg-control-background" />;
+  }
+
+  const hero = selectHero({
+    starter,
+    isStarterUsed: starterUsed,
+    lastWorkout: lastWorkoutQuery.data ?? null,
+    nextCampSession: campProgress?.nextSession ?? null,
+  });
+
+  return (
+    <>
+      <HeroCard
+        {...hero}
+        isLocked={isLocked(hero.workout)}
+        onStart={() => openWorkout(hero.workout)}
+      />
+      <ShortcutTiles />
+      {lastRecord && <WeekStrip />}
+      {hero.workout.kind !== 'starter' && <StarterCard starter={starter} />}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Discipline } from '@core/training';
+import { StrikeFigure } from '@features/strikes';
+import type { StrikeCode } from '@features/strikes/domain';
+import { formatWorkoutLength, type Workout } from '@features/workouts/domain';
+import { Button, Text } from '@shared/components';
+import Lock from 'lucide-react-native/icons/lock';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+const HERO_STRIKES: Record<Discipline, StrikeCode> = {
+  boxing: 'cross',
+  muay_thai: 'rear_knee',
+  kickboxing: 'rear_roundhouse',
+  karate: 'side_kick',
+};
+const FIGURE_WIDTH_RATIO = 0.48;
+const MAX_LARGE_TITLE_LENGTH = 16;
+
+interface HeroCardProps {
+  eyebrow: string;
+  workout: Workout;
+  isLocked: boolean;
+  onStart: () => void;
+}
+
+export function HeroCard({ eyebrow, workout, isLocked, onStart }: HeroCardProps): ReactNode {
+  const figureSize = useWindowDimensions().width * FIGURE_WIDTH_RATIO;
+  const titleClass =
+    workout.name.length > MAX_LARGE_TITLE_LENGTH
+      ? 'text-[32px] leading-[35px]'
+      : 'leading-[45px] max-[359px]:text-[36px] max-[359px]:leading-[38px]';
+
+  return (
+    <View className="min-h-[216px] justify-between gap-3 overflow-hidden rounded-3xl bg-accent p-5">
+      <View className="absolute bottom-2 right-0">
+        <StrikeFigure
+          strikeCode={HERO_STRIKES[workout.discipline]}
+          size={figureSize}
+          tone="onAccent"
+          backgroundColor="accent"
+        />
+      </View>
+      <View className="gap-1">
+        <Text variant="label" color="onAccent">
+          {eyebrow}
+        </Text>
+        <Text variant="title" role="heading" color="onAccent" className={`w-3/5 ${titleClass}`}>
+          {workout.name}
+        </Text>
+        <Text variant="strong" color="onAccent">
+          {formatWorkoutLength(workout)}
+        </Text>
+      </View>
+      <Button
+        label="Start"
+        aria-label={`Start ${workout.name}`}
+        icon={isLocked ? Lock : Play}
+        variant="onAccent"
+        className="min-h-12 self-start px-6"
+        onPress={onStart}
+      />
+    </View>
+  );
+}
