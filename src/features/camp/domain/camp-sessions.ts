@@ -1,4 +1,5 @@
 import type { Discipline } from '@core/training';
+import type { StrikeCode } from '@features/strikes/domain';
 import { createBundledWorkout, type Workout, type WorkoutContent } from '@features/workouts/domain';
 
 import boxing from '../content/boxing.json';
@@ -20,18 +21,17 @@ export interface CampSession {
   phase: CampPhase;
   /** 1 to 9, within the camp of `workout.discipline`. */
   order: number;
+  /** The strike that illustrates the session. */
+  featuredStrike: StrikeCode;
   workout: Workout;
 }
 
-type CampSessionContent = WorkoutContent & { phase: CampPhase };
+type CampSessionContent = WorkoutContent & Pick<CampSession, 'phase' | 'featuredStrike'>;
 
-function createCampSession({ phase, ...content }: CampSessionContent, index: number): CampSession {
-  return {
-    id: content.id,
-    phase,
-    order: index + 1,
-    workout: createBundledWorkout(content, 'camp'),
-  };
+function createCampSession(content: CampSessionContent, index: number): CampSession {
+  const { phase, featuredStrike, ...workoutContent } = content;
+  const workout = createBundledWorkout(workoutContent, 'camp');
+  return { id: workout.id, phase, order: index + 1, featuredStrike, workout };
 }
 
 const CAMP_SESSIONS = [boxing, muayThai, kickboxing, karate].flatMap((contents) =>
