@@ -1,4 +1,10 @@
-import POSES from './poses.json';
+import defense from './poses/defense.json';
+import elbows from './poses/elbows.json';
+import kicks from './poses/kicks.json';
+import knees from './poses/knees.json';
+import punches from './poses/punches.json';
+
+const POSES = { ...punches, ...kicks, ...knees, ...elbows, ...defense };
 
 /** Poses face right in a square of this size, with y pointing down. */
 export const CANVAS_SIZE = 200;
@@ -23,6 +29,8 @@ export interface Pose {
 }
 
 export type PoseName = keyof typeof POSES;
+
+export const POSE_NAMES = Object.keys(POSES) as PoseName[];
 
 export function getPose(name: PoseName): Pose {
   // TypeScript infers number[] for the points of a JSON module.
