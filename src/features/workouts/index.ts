@@ -1,8 +1,15 @@
+export { DisciplineField } from './components/discipline-field';
 export { PaceField } from './components/pace-field';
 export { RoundCard } from './components/round-card';
 export { TimingFields } from './components/timing-fields';
+export { TotalFooter } from './components/total-footer';
+export { TrainingFields } from './components/training-fields';
 export { WorkoutCard } from './components/workout-card';
-export { useWorkout, useWorkouts } from './hooks/use-workouts';
+export { WorkoutLoader } from './components/workout-loader';
+export { WorkoutNameField } from './components/workout-name-field';
+export { type PromptCallbacks, usePromptSheet } from './hooks/use-prompt-sheet';
+export { useSaveWorkout } from './hooks/use-workout-mutations';
+export { getWorkoutQueryKey, useWorkout, useWorkouts } from './hooks/use-workouts';
 export { AddToWorkoutScreen } from './screens/add-to-workout-screen';
 export { MyWorkoutsScreen } from './screens/my-workouts-screen';
 export { WorkoutEditorScreen } from './screens/workout-editor-screen';

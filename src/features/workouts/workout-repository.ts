@@ -90,3 +90,8 @@ export async function upsertWorkouts(
     [workoutsJson],
   );
 }
+
+/** Bundled workouts are read-only. Session records have no foreign key, so history is kept. */
+export async function deleteSavedWorkout(executor: SqlExecutor, workoutId: string): Promise<void> {
+  await executor.runAsync(`DELETE FROM workouts WHERE id = ? AND kind = 'saved'`, [workoutId]);
+}

@@ -1,9 +1,9 @@
 import { FinishStudyLink } from '@features/combinations';
 import type { Combination } from '@features/combinations/domain';
-import { StrikeChips } from '@features/strikes';
+import { StrikeChips, StrikeSheet } from '@features/strikes';
+import type { StrikeCode } from '@features/strikes/domain';
 import { Card, FieldError, Text } from '@shared/components';
-import { formatCount } from '@shared/format';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { RoundHeader } from './round-header';
@@ -23,12 +23,11 @@ export function RoundCard({
   combinations,
   accessory,
 }: RoundCardProps): ReactNode {
+  const [openStrikeCode, setOpenStrikeCode] = useState<StrikeCode | null>(null);
+
   return (
     <Card role="group" aria-label={`Round ${roundIndex + 1}`} className="gap-2">
-      <RoundHeader
-        roundIndex={roundIndex}
-        subtitle={theme ?? formatCount(combinations.length, 'combination')}
-      >
+      <RoundHeader roundIndex={roundIndex} theme={theme} combinationCount={combinations.length}>
         {accessory}
       </RoundHeader>
       {combinations.length === 0 && <FieldError message="This round is empty" />}
@@ -40,9 +39,14 @@ export function RoundCard({
             </Text>
             {finishId && <FinishStudyLink finishId={finishId} />}
           </View>
-          <StrikeChips strikeCodes={strikes} />
+          <StrikeChips strikeCodes={strikes} onPressStrike={setOpenStrikeCode} />
         </View>
       ))}
+      <StrikeSheet
+        strikeCode={openStrikeCode}
+        discipline={combinations[0]?.discipline}
+        onClose={() => setOpenStrikeCode(null)}
+      />
     </Card>
   );
 }

@@ -1,25 +1,31 @@
 import { Text } from '@shared/components';
+import { formatCount } from '@shared/format';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 interface RoundHeaderProps {
   roundIndex: number;
-  subtitle: string;
+  theme: string | null;
+  combinationCount: number;
 }
 
 /** `children` are shown at the end of the row. */
 export function RoundHeader({
   roundIndex,
-  subtitle,
+  theme,
+  combinationCount,
   children,
 }: PropsWithChildren<RoundHeaderProps>): ReactNode {
+  const countLabel =
+    combinationCount > 0 ? formatCount(combinationCount, 'combination') : 'Nothing to call yet';
+
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
         <Text variant="heading" role="heading">
           Round {roundIndex + 1}
         </Text>
-        <Text variant="secondary">{subtitle}</Text>
+        <Text variant="secondary">{theme ?? countLabel}</Text>
       </View>
       {children}
     </View>

@@ -7,6 +7,7 @@ import { Keyboard, type KeyboardTypeOptions } from 'react-native';
 import { z } from 'zod/v3';
 
 import { TIMING_FIELDS, type TimingFieldName, timingSchema } from '../domain';
+import { type PromptCallbacks, usePromptSheet } from '../hooks/use-prompt-sheet';
 import { TimingWheel } from './timing-wheel';
 
 const INPUT_OPTIONS: Record<TimingFieldName, { hint: string; keyboardType: KeyboardTypeOptions }> =
@@ -17,22 +18,17 @@ const INPUT_OPTIONS: Record<TimingFieldName, { hint: string; keyboardType: Keybo
     tempo: { hint: 'How quickly strikes are called', keyboardType: 'decimal-pad' },
   };
 
-interface TimingSheetProps {
+interface TimingSheetProps extends PromptCallbacks<number> {
   fieldName: TimingFieldName;
   initialValue: number;
   confirmLabel: string;
-  /** Called with a valid value, after the sheet has left the screen. */
-  onConfirm: (value: number) => void;
-  /** The parent unmounts the sheet here. */
-  onClose: () => void;
 }
 
 export function TimingSheet({
   fieldName,
   initialValue,
   confirmLabel,
-  onConfirm,
-  onClose,
+  ...callbacks
 }: TimingSheetProps): ReactNode {
   const { label, formatValue, parseText } = TIMING_FIELDS[fieldName];
   const { hint, keyboardType } = INPUT_OPTIONS[fieldName];
@@ -42,28 +38,22 @@ export function TimingSheet({
     defaultValues: { input: formatValue(initialValue) },
   });
   const { field, fieldState } = useController({ control, name: 'input' });
-  const [answer, setAnswer] = useState<number | 'cancel' | null>(null);
+  const { sheetProps, confirmValue } = usePromptSheet(callbacks);
   // The keyboard replaces the wheel, because a small screen cannot show both.
   const [isTyping, setIsTyping] = useState(false);
-  const submitInput = handleSubmit(({ input }) => setAnswer(input));
+  const submitInput = handleSubmit(({ input }) => confirmValue(input));
 
   function showWheel(): void {
     Keyboard.dismiss();
     setIsTyping(false);
   }
 
-  function handleDismissed(): void {
-    onClose();
-    if (typeof answer === 'number') onConfirm(answer);
-  }
-
   return (
     <Sheet
-      isOpen={answer === null}
+      {...sheetProps}
       title={label}
       subtitle={hint}
-      onClose={() => setAnswer('cancel')}
-      onDismissed={handleDismissed}
+
       footer={<Button label={confirmLabel} onPress={() => void submitInput()} />}
     >
       <TextInput

@@ -2,6 +2,7 @@ import { DISCIPLINE_LABELS, FOCUS_LABELS } from '@core/training';
 import { useCombinations } from '@features/combinations';
 import { getTotalDurationSec } from '@features/playback/domain';
 import { StrikeThumbnail } from '@features/strikes';
+import { getSignatureStrike } from '@features/strikes/domain';
 import { Badge, Icon, PressableCard, Text } from '@shared/components';
 import { formatDuration, joinMetadata } from '@shared/format';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -19,7 +20,7 @@ export function WorkoutSummary({ workout }: { workout: Workout }): ReactNode {
 
   return (
     <>
-      <StrikeThumbnail strikeCode={lastCombination?.strikes.at(-1)} />
+      <StrikeThumbnail strikeCode={getSignatureStrike(lastCombination?.strikes ?? [])} />
       <View className="flex-1 gap-1">
         <Text variant="strong">{workout.name}</Text>
         <Text variant="secondary">

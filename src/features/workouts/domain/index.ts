@@ -15,3 +15,4 @@ export {
   type RoundPlan,
   type Workout,
 } from './workout';
+export { type WorkoutDraft, workoutDraftSchema } from './workout-draft';

@@ -1,0 +1,46 @@
+import { type Discipline, DISCIPLINE_LABELS, DISCIPLINES } from '@core/training';
+import { StrikeFigure } from '@features/strikes';
+import type { StrikeCode } from '@features/strikes/domain';
+import { PressableCard, Text } from '@shared/components';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+const STRIKE_CODES: Record<Discipline, StrikeCode> = {
+  boxing: 'cross',
+  muay_thai: 'rear_knee',
+  kickboxing: 'rear_roundhouse',
+  karate: 'side_kick',
+};
+
+interface DisciplineFieldProps {
+  discipline: Discipline;
+  onChange: (discipline: Discipline) => void;
+}
+
+export function DisciplineField({ discipline, onChange }: DisciplineFieldProps): ReactNode {
+  return (
+    <View role="radiogroup" aria-label="Discipline" className="flex-row gap-2 max-[359px]:gap-1">
+      {DISCIPLINES.map((option) => (
+        <PressableCard
+          key={option}
+          role="radio"
+          aria-checked={option === discipline}
+          className={`w-1/4 shrink items-center gap-0 rounded-[20px] ${option === discipline ? 'border-2 border-accent p-0' : 'p-px'}`}
+          onPress={() => onChange(option)}
+        >
+          <View className="pt-2">
+            <StrikeFigure strikeCode={STRIKE_CODES[option]} size={58} backgroundColor="card" />
+          </View>
+          <Text
+            variant="chip"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="pb-2 text-[12px] max-[359px]:text-[11px]"
+          >
+            {DISCIPLINE_LABELS[option]}
+          </Text>
+        </PressableCard>
+      ))}
+    </View>
+  );
+}

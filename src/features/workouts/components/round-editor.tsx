@@ -1,0 +1,102 @@
+import type { Discipline } from '@core/training';
+import { CombinationPickerSheet } from '@features/combinations';
+import type { Combination } from '@features/combinations/domain';
+import { Button, Card, FieldError, Notice, Text } from '@shared/components';
+import { formatCount } from '@shared/format';
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { MAX_COMBINATIONS_PER_ROUND } from '../domain';
+import { RoundCombinationList, type ScrollViewRef } from './round-combination-list';
+import { RoundHeader } from './round-header';
+
+export interface EditedRound {
+  theme: string | null;
+  combinations: Combination[];
+  /** How many of `combinations` the work time leaves no room to call. */
+  uncalledCount: number;
+  error: string | undefined;
+}
+
+interface RoundEditorProps {
+  round: EditedRound;
+  roundIndex: number;
+  discipline: Discipline;
+  scrollViewRef: ScrollViewRef;
+  onChange: (combinationIds: string[]) => void;
+  /** Omitted when copying the round would change nothing. */
+  onCopy?: () => void;
+}
+
+export function RoundEditor({
+  round,
+  roundIndex,
+  discipline,
+  scrollViewRef,
+  onChange,
+  onCopy,
+}: RoundEditorProps): ReactNode {
+  const { theme, combinations, uncalledCount, error } = round;
+  const combinationIds = combinations.map(({ id }) => id);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  return (
+    <View className="gap-3">
+      <Card className={`gap-0 p-0 ${error ? 'border-error' : ''}`}>
+        <View className="gap-2 p-4">
+          <RoundHeader roundIndex={roundIndex} theme={theme} combinationCount={combinations.length}>
+            {onCopy && (
+              <Button
+                label="Copy to all"
+                icon={Copy}
+                variant="outline"
+                size="small"
+                onPress={onCopy}
+              />
+            )}
+          </RoundHeader>
+          <FieldError message={error} />
+        </View>
+        {combinations.length > 0 && (
+          <RoundCombinationList
+            combinations={combinations}
+            scrollViewRef={scrollViewRef}
+            onChange={onChange}
+          />
+        )}
+        <View className="px-4 pb-4 pt-1">
+          {combinations.length < MAX_COMBINATIONS_PER_ROUND ? (
+            <Button label="Add combinations" icon={Plus} variant="secondary" onPress={openPicker} />
+          ) : (
+            <Text variant="secondary" className="text-center">
+              This round is full. A round holds up to {MAX_COMBINATIONS_PER_ROUND} combinations.
+            </Text>
+          )}
+          <CombinationPickerSheet
+            isOpen={isPickerOpen}
+            title={`Add to round ${roundIndex + 1}`}
+            workoutDiscipline={discipline}
+            addedIds={combinationIds}
+            maxCount={MAX_COMBINATIONS_PER_ROUND}
+            onAdd={(addedIds) => onChange([...combinationIds, ...addedIds])}
+            onClose={() => setIsPickerOpen(false)}
+          />
+        </View>
+      </Card>
+      {uncalledCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(uncalledCount, 'combination')} won’t fit`}
+          message={`There’s time to call ${combinations.length - uncalledCount} of these ${combinations.length}. Add work time or raise the pace.`}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { useAppNavigation } from '@core/routes';
+import type { Combination } from '@features/combinations/domain';
+import { PremiumButton } from '@features/subscription';
+import { Badge, ConfirmSheet, StackScreen, Text, UnsavedChangesGuard } from '@shared/components';
+import clamp from 'lodash/clamp';
+import Copy from 'lucide-react-native/icons/copy';
+import { type ReactNode, useEffect, useState } from 'react';
+import { type FieldErrors, FormProvider } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import type { Workout, WorkoutDraft } from '../domain';
+import { findInvalidRoundIndex } from '../domain/workout-draft';
+import { useBulkEdits } from '../hooks/use-bulk-edits';
+import { useWorkoutForm } from '../hooks/use-workout-form';
+import { useSaveWorkout } from '../hooks/use-workout-mutations';
+import { DisciplineField } from './discipline-field';
+import { RoundsField } from './rounds-field';
+import { TimingFields } from './timing-fields';
+import { TotalFooter } from './total-footer';
+import { TrainingFields } from './training-fields';
+import { WorkoutNameField } from './workout-name-field';
+
+interface WorkoutEditorProps {
+  /** Omitted for a new workout. Any kind other than `saved` is saved as a copy. */
+  workout?: Workout;
+  library: readonly Combination[];
+}
+
+export function WorkoutEditor({ workout, library }: WorkoutEditorProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { form, draft, updateDraft } = useWorkoutForm(workout);
+  const bulkEdits = useBulkEdits(draft, updateDraft, library);
+  const { mutate: saveWorkout, isPending: isSaving, isSuccess: isSaved } = useSaveWorkout();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const [roundsOffsetY, setRoundsOffsetY] = useState(0);
+  const [requestedRoundIndex, selectRound] = useState(() =>
+    findInvalidRoundIndex(draft.roundPlans),
+  );
+  const roundIndex = clamp(requestedRoundIndex, 0, draft.rounds - 1);
+  const workoutId = workout?.kind === 'saved' ? workout.id : undefined;
+
+  // Leaves after a render, so that the unsaved-changes guard is already off.
+  useEffect(() => {
+    if (isSaved) navigation.popTo('MyWorkouts');
+  }, [isSaved, navigation]);
+
+  function revealFirstError(errors: FieldErrors<WorkoutDraft>): void {
+    if (errors.name) return scrollViewRef.current?.scrollTo({ y: 0 });
+
+    Keyboard.dismiss();
+    selectRound(findInvalidRoundIndex(draft.roundPlans));
+    scrollViewRef.current?.scrollTo({ y: roundsOffsetY });
+  }
+
+  function submitDraft(): void {
+    void form.handleSubmit(
+      (validDraft) => saveWorkout({ draft: validDraft, workoutId }),
+      revealFirstError,
+    )();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <StackScreen
+        isScrollable={false}
+        accessory={workout && !workoutId && <Badge label="Saves as your own copy" icon={Copy} />}
+        footer={
+          <TotalFooter timing={draft}>
+            <PremiumButton label="Save workout" isBusy={isSaving} onPress={submitDraft} />
+          </TotalFooter>
+        }
+      >
+        <View className="-mx-4 flex-1 border-b border-border">
+          <Animated.ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+            <View className="gap-3 px-4 pb-4">
+              <Text variant="title" role="heading">
+                {workout ? 'Edit workout' : 'New workout'}
+              </Text>
+              <WorkoutNameField />
+              <DisciplineField
+                discipline={draft.discipline}
+                onChange={bulkEdits.changeDiscipline}
+              />
+              <TimingFields timing={draft} confirmLabel="Save" onChange={bulkEdits.changeTiming} />
+              <View onLayout={({ nativeEvent }) => setRoundsOffsetY(nativeEvent.layout.y)}>
+                <RoundsField
+                  draft={draft}
+                  library={library}
+                  selectedIndex={roundIndex}
+                  scrollViewRef={scrollViewRef}
+                  onSelect={selectRound}
+                  onChange={(roundPlans) => updateDraft({ roundPlans })}
+                  onCopy={() => bulkEdits.copyRound(roundIndex)}
+                />
+              </View>
+              <TrainingFields values={draft} onChange={updateDraft} />
+            </View>
+          </Animated.ScrollView>
+        </View>
+      </StackScreen>
+      {bulkEdits.confirmation && <ConfirmSheet {...bulkEdits.confirmation} />}
+      <UnsavedChangesGuard
+        hasUnsavedChanges={form.formState.isDirty && !isSaved}
+        message="Your changes to this workout haven’t been saved."
+      />
+    </FormProvider>
+  );
+}
