@@ -1,7 +1,22 @@
-import { StackScreen } from '@shared/components';
+import type { ScreenProps } from '@core/routes';
+import { WorkoutLoader } from '@features/workouts';
 import type { ReactNode } from 'react';
 
-// SCAFFOLD
-export function GeneratorPreviewScreen(): ReactNode {
-  return <StackScreen title="GeneratorPreview" />;
+import { GeneratorPreview } from '../components/generator-preview';
+
+export function GeneratorPreviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'GeneratorPreview'>): ReactNode {
+  return (
+    <WorkoutLoader workoutId={route.params.workoutId}>
+      {(workout, library) => (
+        <GeneratorPreview
+          workout={workout}
+          library={library}
+          onReplace={({ id }) => navigation.setParams({ workoutId: id })}
+        />
+      )}
+    </WorkoutLoader>
+  );
 }
