@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 /** The name of a workout or combination. Its length is counted in code points, after trimming. */
 export const nameSchema = z

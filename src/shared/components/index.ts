@@ -16,7 +16,7 @@ export { QueryView } from './query-view';
 export { Screen, StackScreen, TabScreen } from './screen';
 export { Section } from './section';
 export { SegmentedProgress } from './segmented-progress';
-export { Sheet } from './sheet';
+export { Sheet, SheetFooterSpacer, SheetScrollView } from './sheet';
 export { SkeletonList } from './skeleton';
 export { StatTile } from './stat-tile';
 export { Text } from './text';

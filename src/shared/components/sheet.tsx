@@ -2,14 +2,16 @@ import { useThemeColors } from '@core/theme';
 import { type SheetDetent, TrueSheet } from '@lodev09/react-native-true-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
+  createContext,
   type PropsWithChildren,
   type ReactNode,
+  use,
   useEffect,
   useEffectEvent,
   useRef,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
@@ -17,6 +19,8 @@ import { Text } from './text';
 
 const CONTENT_HEIGHT_DETENTS: SheetDetent[] = ['auto'];
 const TALL_DETENTS: SheetDetent[] = [0.88];
+
+const FooterHeightContext = createContext(0);
 
 interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -27,7 +31,7 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   footer?: ReactNode;
-  /** A tall sheet whose children include a ScrollView or FlatList. The default fits its content. */
+  /** A tall sheet whose children include a SheetScrollView or a list. The default fits its content. */
   isScrollable?: boolean;
 }
 
@@ -92,13 +96,30 @@ export function Sheet({
       accessibilityOptions={{ paneTitle: title }}
       onDidDismiss={isOpen ? onClose : undefined}
       header={header}
-      // TrueSheet's footer floats over the content, which is padded by its height.
       footer={isScrollable ? footerView : undefined}
     >
-      <View className="gap-3 px-4" style={isScrollable && { flex: 1, paddingBottom: footerHeight }}>
-        {children}
+      <View className="gap-3 px-4" style={isScrollable && { flex: 1 }}>
+        <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
       </View>
       {!isScrollable && footerView}
     </TrueSheet>
+  );
+}
+
+/** Ends a list in a scrollable sheet, whose footer floats over the bottom of the list. */
+export function SheetFooterSpacer(): ReactNode {
+  return <View style={{ height: use(FooterHeightContext) }} />;
+}
+
+export function SheetScrollView({ children }: PropsWithChildren): ReactNode {
+  return (
+    <ScrollView
+      nestedScrollEnabled
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-3"
+    >
+      {children}
+      <SheetFooterSpacer />
+    </ScrollView>
   );
 }
