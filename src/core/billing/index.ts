@@ -10,5 +10,6 @@ export {
   createPlan,
   formatBillingInterval,
   formatPhaseDuration,
+  getPeriodDays,
   type Plan,
 } from './plan';

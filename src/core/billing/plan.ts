@@ -23,6 +23,13 @@ export interface Plan {
   terms: string;
 }
 
+const DAYS_BY_UNIT = { day: 1, week: 7, month: 365 / 12, year: 365 };
+
+/** Returns the average length of `period`, to compare prices across periods. */
+export function getPeriodDays({ unit, count }: BillingPeriod): number {
+  return DAYS_BY_UNIT[unit] * count;
+}
+
 /** Formats the period of a recurring charge: `month`, `3 months`. */
 export function formatBillingInterval({ unit, count }: BillingPeriod): string {
   return count === 1 ? unit : `${count} ${unit}s`;
