@@ -1,6 +1,16 @@
-import type { CrashReporter } from '.';
+import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 
-// SCAFFOLD
+import type { CrashReporter } from '.';
+import { redactError } from './redact-error';
+
 export function createCrashlyticsReporter(): CrashReporter {
-  throw new Error('createCrashlyticsReporter is not implemented');
+  const crashlytics = getCrashlytics();
+
+  // getCrashlytics installs a global handler that would upload an uncaught error's message.
+  const crashlyticsHandler = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => crashlyticsHandler(redactError(error), isFatal));
+
+  return {
+    recordError: (category, error) => recordError(crashlytics, redactError(error), category),
+  };
 }
