@@ -25,7 +25,8 @@ interface PlaybackOptions {
   onChange: (state: PlaybackState) => void;
 }
 
-export interface Playback {
+interface Playback {
+  getState: () => PlaybackState;
   /** Starts or resumes. A failure pauses with its reason. */
   play: () => void;
   /** Runs the clock with no player from now on. */
@@ -160,6 +161,7 @@ export function createPlayback(services: AppServices, options: PlaybackOptions):
   }
 
   return {
+    getState: () => state,
     play: () => playFrom(state.anchorPositionMs),
     playWithoutAudio() {
       stop();

@@ -54,7 +54,13 @@ export function enterStatus(
   positionMs = state.anchorPositionMs,
 ): PlaybackState {
   const elapsedMs = Math.max(state.elapsedMs, positionMs);
-  return { status, pauseReason: null, anchorPositionMs: positionMs, anchorTimeMs: nowMs, elapsedMs };
+  return {
+    status,
+    pauseReason: null,
+    anchorPositionMs: positionMs,
+    anchorTimeMs: nowMs,
+    elapsedMs,
+  };
 }
 
 export function enterPause(

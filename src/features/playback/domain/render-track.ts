@@ -41,7 +41,8 @@ export async function renderTrack(
     appendSilence(cue.startMs - positionMs);
     append(getClip(voicePack, cue.clipId).pcm);
     positionMs = cue.endMs;
-    const startsRest = cue.clipId === SIGNAL_CLIP_IDS.bellTriple && positionMs < timeline.durationMs;
+    const startsRest =
+      cue.clipId === SIGNAL_CLIP_IDS.bellTriple && positionMs < timeline.durationMs;
     if (startsRest) await yieldThread?.();
   }
   appendSilence(timeline.trackDurationMs - positionMs);

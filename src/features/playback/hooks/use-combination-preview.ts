@@ -35,7 +35,12 @@ export function useCombinationPreview(
 
   useEffect(() => {
     if (!playingCodes || !voicePack) return;
-    const timeline = buildPreviewTimeline(playingCodes, { voicePack, calloutStyle, tempo, hasBell });
+    const timeline = buildPreviewTimeline(playingCodes, {
+      voicePack,
+      calloutStyle,
+      tempo,
+      hasBell,
+    });
     let isCurrent = true;
     const playback = createPlayback(services, {
       timeline,

@@ -1,7 +1,51 @@
-import { StackScreen } from '@shared/components';
-import type { ReactNode } from 'react';
+import { useAppNavigation } from '@core/routes';
+import { usePreventRemove } from '@react-navigation/native';
+import { Screen } from '@shared/components';
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactNode, useEffect, useState } from 'react';
 
-// SCAFFOLD
+import { Countdown } from '../components/countdown';
+import { EndSessionSheet } from '../components/end-session-sheet';
+import { SessionBody } from '../components/session-body';
+import { SessionControls } from '../components/session-controls';
+import { SessionHeader } from '../components/session-header';
+import { usePhaseAppearance } from '../hooks/use-phase-appearance';
+import { useSessionState } from '../hooks/use-session-state';
+import { closeLiveSession, getLiveSession } from '../live-session-store';
+
 export function SessionScreen(): ReactNode {
-  return <StackScreen title="Session" />;
+  const navigation = useAppNavigation();
+  const [session] = useState(getLiveSession);
+  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const { gradientColor } = usePhaseAppearance(session);
+  const recordStatus = useSessionState(session, (state) => state.recordStatus);
+
+  function requestEnd(): void {
+    session.pause();
+    setIsConfirmingEnd(true);
+  }
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  usePreventRemove(recordStatus === null, requestEnd);
+  useEffect(() => () => closeLiveSession(session), [session]);
+  useEffect(() => {
+    if (recordStatus === 'saved') navigation.replace('Summary', { sessionId: session.snapshot.id });
+  }, [recordStatus, navigation, session]);
+
+  return (
+    <>
+      <Screen
+        isScrollable={false}
+        gradientColor={gradientColor}
+        header={<SessionHeader session={session} />}
+        footer={<SessionControls session={session} onRequestEnd={requestEnd} />}
+      >
+        <Countdown session={session} />
+        <SessionBody session={session} />
+      </Screen>
+      {isConfirmingEnd && (
+        <EndSessionSheet session={session} onClose={() => setIsConfirmingEnd(false)} />
+      )}
+    </>
+  );
 }

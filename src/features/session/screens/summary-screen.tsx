@@ -1,7 +1,60 @@
-import { StackScreen } from '@shared/components';
+import type { ScreenProps } from '@core/routes';
+import { SessionAchievements } from '@features/achievements';
+import { findCampSession } from '@features/camp/domain';
+import { SessionReport, useSessionRecord, WeekStrip } from '@features/history';
+import type { SessionRecord } from '@features/history/domain';
+import { Button, QueryView, Screen, Text } from '@shared/components';
+import { joinMetadata } from '@shared/format';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-// SCAFFOLD
-export function SummaryScreen(): ReactNode {
-  return <StackScreen title="Summary" />;
+function SummaryHeading({ record }: { record: SessionRecord }): ReactNode {
+  const campSession = findCampSession(record.workoutId);
+
+  return (
+    <View className="gap-1 pt-3">
+      <Text variant="label" color="text">
+        {campSession ? joinMetadata('Camp', `Session ${campSession.order}`) : record.workoutName}
+      </Text>
+      <Text
+        variant="title"
+        role="heading"
+        maxFontSizeMultiplier={1.1}
+        className="max-w-[288px] text-[64px] leading-[66px]"
+      >
+        {record.status === 'completed' ? 'Workout complete' : 'Session ended'}
+      </Text>
+    </View>
+  );
+}
+
+export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
+  const recordQuery = useSessionRecord(route.params.sessionId);
+
+  /** Keeps only the tabs under History, so that Back does not return to the workout's screens. */
+  function openHistory(): void {
+    navigation.popToTop();
+    navigation.navigate('History');
+  }
+
+  return (
+    <Screen
+      gradientColor={recordQuery.data?.status === 'completed' ? 'accent' : undefined}
+      footer={<Button label="Done" onPress={openHistory} />}
+    >
+      <QueryView query={recordQuery}>
+        {(record) =>
+          record && (
+            <>
+              <SummaryHeading record={record} />
+              <SessionReport record={record}>
+                <SessionAchievements sessionId={record.id} />
+              </SessionReport>
+              <WeekStrip />
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }
