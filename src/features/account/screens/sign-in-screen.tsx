@@ -1,7 +1,31 @@
-import { StackScreen } from '@shared/components';
-import type { ReactNode } from 'react';
+import { useAppNavigation } from '@core/routes';
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
 
-// SCAFFOLD
+import { CodeStep } from '../components/code-step';
+import { EmailStep } from '../components/email-step';
+import { useAccount } from '../hooks/use-account';
+
 export function SignInScreen(): ReactNode {
-  return <StackScreen title="SignIn" />;
+  const navigation = useAppNavigation();
+  const isSignedIn = Boolean(useAccount().data);
+  const [step, setStep] = useState<'email' | 'code'>('email');
+  const [email, setEmail] = useState('');
+
+  // Back returns from the code to the email instead of leaving the screen.
+  usePreventRemove(step === 'code' && !isSignedIn, () => setStep('email'));
+  useEffect(() => {
+    if (isSignedIn) navigation.goBack();
+  }, [isSignedIn, navigation]);
+
+  function handleCodeSent(recipientEmail: string): void {
+    setEmail(recipientEmail);
+    setStep('code');
+  }
+
+  return step === 'email' ? (
+    <EmailStep initialEmail={email} onCodeSent={handleCodeSent} />
+  ) : (
+    <CodeStep email={email} onChangeEmail={() => setStep('email')} />
+  );
 }

@@ -1,0 +1,123 @@
+import { ApiError } from '@core/api';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { Button, Notice, StackScreen, Text } from '@shared/components';
+import { formatDuration } from '@shared/format';
+import { type ReactNode, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+
+import { codeFormSchema, LOGIN_CODE_LENGTH } from '../domain';
+import { useVerifyCode } from '../hooks/use-account-mutations';
+import { useCodeRequest } from '../hooks/use-code-request';
+import { AccountErrorNotice } from './account-error-notice';
+import { CodeField } from './code-field';
+
+/** The server invalidates a code after this many wrong attempts, without saying so. */
+const MAXIMUM_ATTEMPT_COUNT = 3;
+
+function getRejectionMessage(attemptCount: number): string {
+  return attemptCount < MAXIMUM_ATTEMPT_COUNT
+    ? 'That code is wrong or has expired. Try again.'
+    : 'Too many wrong tries. Resend the code to get a new one.';
+}
+
+interface CodeStepProps {
+  email: string;
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
+  const verification = useVerifyCode();
+  const { codeRequest, cooldownSec } = useCodeRequest({ isResend: true });
+  const [rejectionCount, setRejectionCount] = useState(0);
+  const { control, handleSubmit, reset, setError } = useForm({
+    resolver: standardSchemaResolver(codeFormSchema),
+    defaultValues: { code: '' },
+  });
+  const {
+    field: { ref: inputRef, value: typedCode },
+    fieldState,
+  } = useController({ control, name: 'code' });
+
+  function handleVerificationError(error: Error): void {
+    if (error instanceof ApiError && error.code === 'invalid_code') {
+      verification.reset();
+      reset({ code: '' });
+      setError('code', { message: getRejectionMessage(rejectionCount + 1) });
+      setRejectionCount(rejectionCount + 1);
+    } else {
+      Keyboard.dismiss();
+    }
+  }
+
+  const submitCode = handleSubmit(({ code }) => {
+    codeRequest.reset();
+    verification.mutate({ email, code }, { onError: handleVerificationError });
+  });
+
+  function handleCodeChange(code: string): void {
+    if (verification.isPending || code === typedCode) return;
+    // Unlike `onChange`, `reset` clears the error without validating a half-typed code.
+    reset({ code });
+    if (code.length === LOGIN_CODE_LENGTH) void submitCode();
+  }
+
+  function resendCode(): void {
+    verification.reset();
+    codeRequest.mutate(email, {
+      onSuccess: () => {
+        reset({ code: '' });
+        setRejectionCount(0);
+      },
+    });
+  }
+
+  return (
+    <StackScreen
+      title="Check your email"
+      footer={
+        <Button
+          label="Verify code"
+          isBusy={verification.isPending}
+          onPress={() => void submitCode()}
+        />
+      }
+    >
+      <Text color="textSecondary" className="-mt-2">
+        We sent a code to <Text variant="strong">{email}</Text>. It works for 10 minutes.
+      </Text>
+      <CodeField
+        ref={inputRef}
+        code={typedCode}
+        error={fieldState.error?.message}
+        onChange={handleCodeChange}
+      />
+      <AccountErrorNotice title="Couldn’t sign you in" error={verification.error} />
+      <AccountErrorNotice title="Couldn’t send a new code" error={codeRequest.error} />
+      {codeRequest.isSuccess && (
+        <Notice tone="success" title="New code sent" message="Only the newest code works." />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={cooldownSec > 0 ? `Resend in ${formatDuration(cooldownSec)}` : 'Resend code'}
+          variant="outline"
+          size="small"
+          className="grow basis-32"
+          disabled={cooldownSec > 0 || verification.isPending}
+          isBusy={codeRequest.isPending}
+          onPress={resendCode}
+        />
+        <Button
+          label="Change email"
+          variant="outline"
+          size="small"
+          className="grow basis-32"
+          onPress={onChangeEmail}
+        />
+      </View>
+      <Text variant="secondary" className="text-center">
+        Nothing yet? Look in your spam folder.
+      </Text>
+    </StackScreen>
+  );
+}
