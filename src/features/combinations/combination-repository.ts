@@ -1,6 +1,9 @@
 import type { SqlExecutor } from '@core/database';
+import { DISCIPLINES } from '@core/training';
 
-import type { Combination } from './domain';
+import { type Combination, type CombinationUsage, isCompatible } from './domain';
+
+type UsageRow = Omit<CombinationUsage, 'isAloneInRound'> & { minOtherCombinationCount: number };
 
 /** Returns the athlete's combinations, newest first, then the bundled ones. */
 export async function listCombinations(executor: SqlExecutor): Promise<Combination[]> {
@@ -37,4 +40,57 @@ export async function upsertCombinations(
        coaching_note = excluded.coaching_note, finish_id = excluded.finish_id`,
     [JSON.stringify(combinations)],
   );
+}
+
+/**
+ * Saves a combination and removes it from the workouts that its discipline no longer fits.
+ * `executor` must belong to a transaction.
+ */
+export async function saveCombination(
+  executor: SqlExecutor,
+  combination: Combination,
+): Promise<void> {
+  const incompatibleDisciplines = DISCIPLINES.filter(
+    (workoutDiscipline) => !isCompatible(combination.discipline, workoutDiscipline),
+  );
+  await upsertCombinations(executor, [combination]);
+  await executor.runAsync(
+    `DELETE FROM round_combinations
+     WHERE combination_id = ? AND workout_id IN (
+       SELECT id FROM workouts WHERE discipline IN (SELECT value FROM json_each(?))
+     )`,
+    [combination.id, JSON.stringify(incompatibleDisciplines)],
+  );
+}
+
+/** Cascades to the rounds that use the combination. A bundled combination is never deleted. */
+export async function deleteCombination(
+  executor: SqlExecutor,
+  combinationId: string,
+): Promise<void> {
+  await executor.runAsync(`DELETE FROM combinations WHERE id = ? AND source = 'user'`, [
+    combinationId,
+  ]);
+}
+
+export async function listCombinationUsages(
+  executor: SqlExecutor,
+  combinationId: string,
+): Promise<CombinationUsage[]> {
+  const rows = await executor.getAllAsync<UsageRow>(
+    `SELECT name AS workoutName, discipline AS workoutDiscipline,
+       min((
+         SELECT count(*) FROM round_combinations AS other
+         WHERE other.workout_id = entry.workout_id AND other.round_index = entry.round_index
+           AND other.combination_id <> entry.combination_id
+       )) AS minOtherCombinationCount
+     FROM round_combinations AS entry JOIN workouts ON workouts.id = entry.workout_id
+     WHERE entry.combination_id = ? AND kind = 'saved'
+     GROUP BY workouts.id ORDER BY name`,
+    [combinationId],
+  );
+  return rows.map(({ minOtherCombinationCount, ...columns }) => ({
+    ...columns,
+    isAloneInRound: minOtherCombinationCount === 0,
+  }));
 }

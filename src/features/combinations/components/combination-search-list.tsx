@@ -1,6 +1,6 @@
 import type { Discipline } from '@core/training';
 import { useSettings } from '@features/settings';
-import { Button, EmptyState } from '@shared/components';
+import { Button, EmptyState, SheetFooterSpacer } from '@shared/components';
 import {
   type ReactElement,
   type ReactNode,
@@ -77,7 +77,7 @@ export function CombinationSearchList({
       <FlatList
         ref={listRef}
         className="-mx-4 -mt-1 flex-1"
-        contentContainerClassName="grow gap-3 px-4 pb-4"
+        contentContainerClassName="grow gap-3 px-4 pb-1"
         data={results}
         renderItem={renderItem}
         initialNumToRender={6}
@@ -94,6 +94,7 @@ export function CombinationSearchList({
           />
         }
         ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={SheetFooterSpacer}
       />
     </>
   );

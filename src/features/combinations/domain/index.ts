@@ -11,3 +11,21 @@ export {
   searchCombinations,
   type SearchCriteria,
 } from './search';
+export {
+  combinationFormSchema,
+  type CombinationFormValues,
+  createSequenceItem,
+  createUserCombination,
+  getEmptyFormValues,
+  getFormValues,
+  listDisallowedItems,
+  MAX_STRIKE_COUNT,
+  type SequenceItem,
+  STRIKE_COUNT_MESSAGE,
+  STRIKE_COUNT_RANGE,
+} from './combination-form';
+export {
+  type CombinationUsage,
+  formatDeletionWarning,
+  formatIncompatibilityWarning,
+} from './combination-usage';

@@ -1,7 +1,15 @@
-import { StackScreen } from '@shared/components';
+import type { ScreenProps } from '@core/routes';
 import type { ReactNode } from 'react';
 
-// SCAFFOLD
-export function CombinationBuilderScreen(): ReactNode {
-  return <StackScreen title="CombinationBuilder" />;
+import { CombinationBuilder } from '../components/combination-builder';
+import { CombinationLoader } from '../components/combination-loader';
+
+export function CombinationBuilderScreen({ route }: ScreenProps<'CombinationBuilder'>): ReactNode {
+  if (!route.params) return <CombinationBuilder />;
+
+  return (
+    <CombinationLoader combinationId={route.params.combinationId}>
+      {(combination) => <CombinationBuilder original={combination} />}
+    </CombinationLoader>
+  );
 }

@@ -8,4 +8,4 @@ export {
   type StrikeCode,
   STRIKES,
 } from './strike';
-export { formatStrikeDetails } from './strike-details';
+export { formatStrikeDetails, getJapaneseName } from './strike-details';
