@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { App } from '../App';
 import { devControls, devServices, restoreDevState } from './dev-services';
+import { DevPanel } from './panel/dev-panel';
 
 declare global {
   /** Defined once the stand-ins have restored their state. */
@@ -18,5 +19,12 @@ export function DevApp(): ReactNode {
     });
   }, []);
 
-  return isRestored && <App services={devServices} />;
+  if (!isRestored) return null;
+
+  return (
+    <>
+      <App services={devServices} />
+      <DevPanel />
+    </>
+  );
 }

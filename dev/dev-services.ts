@@ -12,18 +12,21 @@ import { createBrowserFileStore } from './browser-file-store';
 import { createControlledAudio } from './controlled-audio';
 import { persistState } from './persist-state';
 import { createFakeReminderScheduler } from './reminder-scheduler-fake';
+import { loadSampleData } from './sample-data';
 import { fakeTokenStore } from './token-store-fake';
 
 const isBrowser = Platform.OS === 'web';
 const clock = createAdjustableClock();
+const database = createPhoneDatabase();
 
 /** The stand-ins that the dev panel and the browser tests operate. */
 export const devControls = {
   clock,
   audio: createControlledAudio(),
   billing: createFakeBilling(clock),
-  database: createPhoneDatabase(),
+  database,
   fileStore: createBrowserFileStore(),
+  loadSampleData: () => loadSampleData(database, clock),
   reminderScheduler: createFakeReminderScheduler(),
 };
 
@@ -33,7 +36,7 @@ export const devServices: AppServices = {
   clock,
   crashReporter: { recordError: (category, error) => console.warn(`[${category}]`, error) },
   createAudioPlayer: devControls.audio.createAudioPlayer,
-  database: devControls.database,
+  database,
   fileStore: isBrowser ? devControls.fileStore : phoneFileStore,
   reminderScheduler: isBrowser ? devControls.reminderScheduler : phoneReminderScheduler,
   tokenStore: isBrowser ? fakeTokenStore : secureTokenStore,
