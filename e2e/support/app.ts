@@ -45,3 +45,14 @@ export async function openTab(page: Page, name: string) {
 export async function expectHeading(page: Page, name: string | RegExp) {
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
+
+/** Opens the app as a subscriber in their third month. */
+export async function openAppWithSampleData(page: Page) {
+  await openApp(page, { isPremium: true });
+  await page.evaluate(() => roundcallDev.loadSampleData());
+  await restartApp(page);
+}
+
+export async function executeSql(page: Page, sql: string) {
+  await page.evaluate((statement) => roundcallDev.database.execAsync(statement), sql);
+}
