@@ -12,11 +12,13 @@ import { createElement } from 'react';
 
 import { App } from './App';
 
+const crashReporter = createCrashlyticsReporter();
+
 const services: AppServices = {
   apiBaseUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
-  billing: createStoreBilling(),
+  billing: createStoreBilling(crashReporter),
   clock: systemClock,
-  crashReporter: createCrashlyticsReporter(),
+  crashReporter,
   createAudioPlayer: createPhoneAudioPlayer,
   database: createPhoneDatabase(),
   fileStore: phoneFileStore,

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setUpTests } from 'react-native-reanimated';
 
 import { resetFakeDevice } from './expo-audio-fake';
+import { installFakeWebSocket } from './web-socket-fake';
 
 jest.mock('@lodev09/react-native-true-sheet', () =>
   jest.requireActual('@lodev09/react-native-true-sheet/mock'),
@@ -22,3 +23,4 @@ setUpTests();
 
 beforeEach(() => AsyncStorage.clear());
 beforeEach(resetFakeDevice);
+beforeEach(installFakeWebSocket);
