@@ -17,7 +17,7 @@ function NextSession({ session }: { session: CampSessionProgress }): ReactNode {
 
   return (
     <>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center gap-2 pt-1">
         <View className="flex-1 gap-1">
           <Text variant="label" color="accent">
             {joinMetadata('Next', CAMP_PHASE_LABELS[phase])}

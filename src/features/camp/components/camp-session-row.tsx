@@ -12,11 +12,11 @@ import type { CampSessionProgress } from '../domain';
 function formatStatus({ status, order, roundsFinished, workout }: CampSessionProgress): string {
   switch (status) {
     case 'completed':
-      return joinMetadata('Completed', formatCount(roundsFinished, 'round'));
+      return joinMetadata('Completed', `${formatCount(roundsFinished, 'round')} done`);
     case 'available':
       return formatWorkoutLength(workout);
     case 'locked':
-      return `After session ${order - 1}`;
+      return joinMetadata(`After session ${order - 1}`, formatCount(workout.rounds, 'round'));
   }
 }
 
