@@ -1,4 +1,13 @@
+export {
+  addToRounds,
+  findRoundIndexes,
+  formatCompatibleDisciplines,
+  formatRoundList,
+  getRoundStatus,
+  type RoundStatus,
+} from './add-to-workout';
 export { BUNDLED_WORKOUTS, createBundledWorkout, type WorkoutContent } from './bundled-workouts';
+export { createDrillWorkout, getFinishingStrike } from './drill-workout';
 export { createSavedCopy } from './saved-copy';
 export {
   TIMING_FIELD_NAMES,
