@@ -1,5 +1,6 @@
-import type { Discipline, Movement } from '@core/training';
+import { type Discipline, DISCIPLINE_LABELS, type Movement } from '@core/training';
 import type { Combination } from '@features/combinations/domain';
+import { joinMetadata } from '@shared/format';
 
 export const FINISH_DISCIPLINES = ['boxing', 'muay_thai', 'kickboxing'] satisfies Discipline[];
 export type FinishDiscipline = (typeof FINISH_DISCIPLINES)[number];
@@ -32,4 +33,9 @@ export interface Finish {
   adaptation: Combination;
   whatChanged: string;
   drillSteps: string[];
+}
+
+/** Formats where a finish happened: `Muay Thai · 2022 · Round 2`. */
+export function formatFinishMetadata({ discipline, year, round }: Finish): string {
+  return joinMetadata(DISCIPLINE_LABELS[discipline], String(year), `Round ${round}`);
 }

@@ -1,2 +1,3 @@
 export { findFinish, FINISH_ADAPTATIONS, FINISHES } from './bundled-finishes';
-export { type Finish, FINISH_DISCIPLINES } from './finish';
+export { type Finish, FINISH_DISCIPLINES, formatFinishMetadata } from './finish';
+export { listFinishes } from './finish-list';

@@ -1,0 +1,31 @@
+import { FINISHES, listFinishes } from '../domain';
+
+function getDailyFinishId(date: Date) {
+  return listFinishes(null, date.getTime())[0]!.id;
+}
+
+it('lists every finish once without a filter', () => {
+  expect(new Set(listFinishes(null, 0))).toEqual(new Set(FINISHES));
+});
+
+it('orders the finishes after the daily one from the most recent fight', () => {
+  const years = listFinishes('boxing', new Date(2027, 0, 9).getTime())
+    .slice(1)
+    .map(({ year }) => year);
+
+  expect(years).toEqual([...years].sort().reverse());
+});
+
+it('keeps the same daily finish until local midnight', () => {
+  expect(getDailyFinishId(new Date(2027, 0, 9, 23, 59))).toBe(
+    getDailyFinishId(new Date(2027, 0, 9, 0, 0)),
+  );
+});
+
+it('features every finish before it repeats one', () => {
+  const dailyIds = FINISHES.map((_, dayOffset) =>
+    getDailyFinishId(new Date(2027, 0, 1 + dayOffset)),
+  );
+
+  expect(new Set(dailyIds).size).toBe(FINISHES.length);
+});

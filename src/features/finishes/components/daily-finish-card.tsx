@@ -1,0 +1,50 @@
+import { StrikeFigure } from '@features/strikes';
+import { getFinishingStrike } from '@features/workouts/domain';
+import { Icon, PressableCard, Text } from '@shared/components';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { formatFinishMetadata } from '../domain';
+import type { FinishCardProps } from './finish-card';
+
+const FIGURE_WIDTH_RATIO = 0.38;
+const MAX_FIGURE_SIZE = 180;
+
+export function DailyFinishCard({ finish, onPress }: FinishCardProps): ReactNode {
+  const { width } = useWindowDimensions();
+
+  return (
+    <PressableCard className="gap-0 border-accent bg-accent p-5 pr-3" onPress={onPress}>
+      <Text variant="label" color="onAccent">
+        Today’s study
+      </Text>
+      <View className="flex-row items-center">
+        <View className="flex-1 gap-1.5 py-2">
+          <Text
+            variant="title"
+            color="onAccent"
+            className="text-[36px] leading-[38px] max-[359px]:text-[30px] max-[359px]:leading-[32px]"
+          >
+            {finish.title}
+          </Text>
+          <Text variant="strong" color="onAccent">
+            {finish.matchup}
+          </Text>
+        </View>
+        <StrikeFigure
+          strikeCode={getFinishingStrike(finish.adaptation.strikes)}
+          size={Math.min(width * FIGURE_WIDTH_RATIO, MAX_FIGURE_SIZE)}
+          tone="onAccent"
+          backgroundColor="accent"
+        />
+      </View>
+      <View className="flex-row items-center gap-2 pr-2">
+        <Text variant="chip" color="onAccent" className="flex-1">
+          {formatFinishMetadata(finish)}
+        </Text>
+        <Icon icon={ArrowRight} color="onAccent" />
+      </View>
+    </PressableCard>
+  );
+}
