@@ -25,9 +25,7 @@ const NUMBERED_PUNCH_COUNT = 6;
 const ANNOUNCEMENT_TEXTS = {
   [ANNOUNCEMENT_CLIP_IDS.getReady]: 'Get ready',
   [ANNOUNCEMENT_CLIP_IDS.rest]: 'Rest',
-  [ANNOUNCEMENT_CLIP_IDS.upNext]: 'Up next',
   [ANNOUNCEMENT_CLIP_IDS.finalRound]: 'Final round',
-  [ANNOUNCEMENT_CLIP_IDS.tenSeconds]: 'Ten seconds',
   [ANNOUNCEMENT_CLIP_IDS.workoutComplete]: 'Workout complete',
 };
 

@@ -6,7 +6,7 @@ import type { SpeechSource } from './master-speech';
 import type { SyntheticVoice } from './synthetic-voices';
 
 /** Spellings that make the engines produce the correct phonemes. */
-const RESPELLINGS: Record<string, string> = { lead: 'leed' };
+const RESPELLINGS: Record<string, string> = { lead: 'leed', nina: 'neena' };
 
 function respellText(text: string): string {
   return text.replace(/[a-z]+/gi, (word) => RESPELLINGS[word.toLowerCase()] ?? word);

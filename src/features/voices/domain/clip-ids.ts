@@ -7,9 +7,7 @@ export const SIGNAL_CLIP_IDS = {
 export const ANNOUNCEMENT_CLIP_IDS = {
   getReady: 'announcement_get_ready',
   rest: 'announcement_rest',
-  upNext: 'announcement_up_next',
   finalRound: 'announcement_final_round',
-  tenSeconds: 'announcement_ten_seconds',
   workoutComplete: 'announcement_workout_complete',
 } as const;
 
