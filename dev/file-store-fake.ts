@@ -1,4 +1,6 @@
-import type { FileLocation, FileStore } from '@core/files';
+import type { DownloadOptions, FileLocation, FileStore } from '@core/files';
+import { md5 } from '@noble/hashes/legacy';
+import { bytesToHex } from '@noble/hashes/utils';
 
 interface FakeFileStoreOptions {
   readAsset: FileStore['readAsset'];
@@ -10,19 +12,43 @@ export interface FakeFileStore extends FileStore {
   availableBytes: number;
 }
 
-function getPath({ directory, name }: FileLocation): string {
+export function getPath({ directory, name }: FileLocation): string {
   return `${directory}/${name}`;
 }
 
 export function createFakeFileStore({ readAsset, createUri }: FakeFileStoreOptions): FakeFileStore {
   const files = new Map<string, Blob>();
+
+  function getFile(location: FileLocation): Promise<Blob> {
+    const file = files.get(getPath(location));
+    return file
+      ? Promise.resolve(file)
+      : Promise.reject(new Error(`File ${getPath(location)} does not exist`));
+  }
+
+  /** Leaves a partial file on failure, as Android does. */
+  async function downloadFile(
+    url: string,
+    location: FileLocation,
+    { signal, onProgress }: DownloadOptions,
+  ): Promise<void> {
+    const { ok, status, body } = await fetch(new Request(url), { signal });
+    if (!ok || !body) throw new Error(`Download of ${url} failed with status ${status}`);
+    const reader = body.getReader();
+    let file = new Blob([]);
+    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+      file = new Blob([file, chunk.value]);
+      files.set(getPath(location), file);
+      onProgress(file.size);
+    }
+  }
+
   const fileStore: FakeFileStore = {
     files,
     availableBytes: Number.MAX_SAFE_INTEGER,
     readAsset,
     async readFile(location) {
-      const file = files.get(getPath(location));
-      if (!file) throw new Error(`File ${getPath(location)} does not exist`);
+      const file = await getFile(location);
       return new Uint8Array(await file.arrayBuffer());
     },
     createFile(location) {
@@ -36,6 +62,12 @@ export function createFakeFileStore({ readAsset, createUri }: FakeFileStoreOptio
         },
       };
     },
+    downloadFile,
+    async moveFile(source, destination) {
+      files.set(getPath(destination), await getFile(source));
+      files.delete(getPath(source));
+    },
+    getChecksum: async (location) => bytesToHex(md5(await fileStore.readFile(location))),
     deleteFile: (location) => files.delete(getPath(location)),
     getAvailableBytes: () => fileStore.availableBytes,
   };

@@ -25,6 +25,16 @@ export const phoneFileStore: FileStore = {
       },
     };
   },
+  async downloadFile(url, location, { signal, onProgress }) {
+    await File.downloadFileAsync(url, getFile(location), {
+      idempotent: true,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+  },
+  moveFile: (source, destination) =>
+    getFile(source).move(getFile(destination), { overwrite: true }),
+  getChecksum: (location) => Promise.resolve(getFile(location).md5),
   deleteFile(location) {
     const file = getFile(location);
     if (file.exists) file.delete();

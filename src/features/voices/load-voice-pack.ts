@@ -4,7 +4,10 @@ import type { AppServices } from '@core/services';
 import { parseVoicePack, type VoicePack } from './domain';
 import { findInstalledVoice } from './voice-pack-repository';
 
-export type VoiceServices = Pick<AppServices, 'crashReporter' | 'database' | 'fileStore'>;
+export type VoiceServices = Pick<
+  AppServices,
+  'apiBaseUrl' | 'crashReporter' | 'database' | 'fileStore'
+>;
 
 export function getPackLocation(localPath: string): FileLocation {
   return { directory: 'document', name: localPath };
@@ -24,10 +27,9 @@ export async function loadInstalledPack(
   try {
     const voice = await findInstalledVoice(database, voiceId);
     if (!voice) return null;
-    return parseDownloadedPack(
-      await fileStore.readFile(getPackLocation(voice.localPath)),
-      bundledPack,
-    );
+    const bytes = await fileStore.readFile(getPackLocation(voice.localPath));
+    // The catalog's metadata takes precedence over the manifest's, because staff can edit it.
+    return { ...voice, clips: parseDownloadedPack(bytes, bundledPack).clips };
   } catch (error) {
     crashReporter.recordError('download', error);
     return null;

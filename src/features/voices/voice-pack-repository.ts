@@ -1,14 +1,9 @@
 import type { SqlExecutor } from '@core/database';
 
-import type { VoiceMetadata } from './domain';
-
-export interface InstalledVoice extends VoiceMetadata {
-  /** The pack's file name in the document directory. */
-  localPath: string;
-}
+import type { InstalledVoice } from './domain/voice-options';
 
 const SELECT_VOICES =
-  'SELECT id, name, description, version, local_path AS localPath FROM voice_packs';
+  'SELECT id, name, description, version, size, local_path AS localPath FROM voice_packs';
 
 export function listInstalledVoices(executor: SqlExecutor): Promise<InstalledVoice[]> {
   return executor.getAllAsync(`${SELECT_VOICES} ORDER BY name`, []);
@@ -26,9 +21,9 @@ export async function saveInstalledVoice(
   voice: InstalledVoice,
 ): Promise<void> {
   await executor.runAsync(
-    `INSERT OR REPLACE INTO voice_packs (id, name, description, version, local_path)
-     VALUES (?, ?, ?, ?, ?)`,
-    [voice.id, voice.name, voice.description, voice.version, voice.localPath],
+    `INSERT OR REPLACE INTO voice_packs (id, name, description, version, size, local_path)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [voice.id, voice.name, voice.description, voice.version, voice.size, voice.localPath],
   );
 }
 

@@ -4,6 +4,7 @@ export const CREATE_VOICE_PACKS = `
     name TEXT NOT NULL,
     description TEXT NOT NULL,
     version INTEGER NOT NULL,
+    size INTEGER NOT NULL,
     local_path TEXT NOT NULL
   ) STRICT;
 `;

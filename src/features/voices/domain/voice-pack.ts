@@ -54,8 +54,7 @@ function getEntry(entries: Map<string, Uint8Array>, fileName: string): Uint8Arra
   return entry;
 }
 
-function parseClip(entries: Map<string, Uint8Array>, clipId: string): VoiceClip {
-  const wav = getEntry(entries, getClipFileName(clipId));
+export function parseClip(clipId: string, wav: Uint8Array): VoiceClip {
   const pcm = wav.subarray(WAV_HEADER_BYTES);
   const durationMs = pcm.length / BYTES_PER_MS;
   if (!isCanonicalWav(wav) || !Number.isInteger(durationMs)) {
@@ -71,7 +70,10 @@ export function parseVoicePack(bytes: Uint8Array, requiredClipIds: string[] = []
     JSON.parse(strFromU8(getEntry(entries, MANIFEST_FILE_NAME))),
   );
   const clipIds = new Set([...Object.keys(manifest.clips), ...requiredClipIds]);
-  const clips = new Map([...clipIds].map((clipId) => [clipId, parseClip(entries, clipId)]));
+  const clips = new Map<string, VoiceClip>();
+  for (const clipId of clipIds) {
+    clips.set(clipId, parseClip(clipId, getEntry(entries, getClipFileName(clipId))));
+  }
   return { ...manifest, clips };
 }
 
