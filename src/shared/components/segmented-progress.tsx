@@ -32,7 +32,7 @@ export function SegmentedProgress({
       className="flex-row gap-1"
     >
       {range(segmentCount).map((segmentIndex) => (
-        <View key={segmentIndex} className="h-1.5 flex-1 overflow-hidden rounded-full bg-border">
+        <View key={segmentIndex} className="h-1.5 flex-1 overflow-hidden rounded-full bg-text/15">
           <View
             className="h-full"
             style={{
