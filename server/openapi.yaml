@@ -198,6 +198,97 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /notifications/app-store:
+    post:
+      operationId: receiveAppStoreNotification
+      description: App Store Server Notifications V2, authenticated by Apple's signature.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppStoreNotificationRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /notifications/play-store:
+    post:
+      operationId: receivePlayStoreNotification
+      description: Real-time developer notifications, authenticated by Pub/Sub's bearer
+        token.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlayStoreNotificationRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /purchases:
     post:
       operationId: linkPurchase
@@ -349,6 +440,14 @@ paths:
           description: ''
 components:
   schemas:
+    AppStoreNotificationRequest:
+      type: object
+      properties:
+        signedPayload:
+          type: string
+          minLength: 1
+      required:
+      - signedPayload
     CodeEnum:
       enum:
       - invalid_request
@@ -417,6 +516,13 @@ components:
       required:
       - code
       - email
+    PlayStoreNotificationRequest:
+      type: object
+      properties:
+        message:
+          $ref: '#/components/schemas/PushMessageRequest'
+      required:
+      - message
     PurchaseRequest:
       type: object
       properties:
@@ -430,6 +536,14 @@ components:
       required:
       - proof
       - store
+    PushMessageRequest:
+      type: object
+      properties:
+        data:
+          type: string
+          minLength: 1
+      required:
+      - data
     Session:
       type: object
       properties:

@@ -14,6 +14,6 @@ from subscriptions.consumers import EntitlementConsumer  # noqa: E402
 application = ProtocolTypeRouter(
     {
         "http": BodyLimitMiddleware(django_application),
-        "websocket": URLRouter([path("ws/entitlement", EntitlementConsumer.as_asgi())]),
+        "websocket": URLRouter([path("ws/entitlement", EntitlementConsumer.as_asgi())]),  # type: ignore[arg-type, list-item]
     }
 )

@@ -7,6 +7,9 @@ urlpatterns = [
     path("health", HealthView.as_view()),
     path("admin/", admin.site.urls),
     path("", include("accounts.urls")),
+    path("", include("pages.urls")),
     path("", include("subscriptions.urls")),
     path("", include("voices.urls")),
 ]
+
+handler404 = "common.views.handle_not_found"

@@ -14,3 +14,16 @@ class PurchaseSerializer(serializers.Serializer[None]):
     proof = serializers.CharField(
         help_text="StoreKit's signed transaction (JWS), or Play Billing's purchase token."
     )
+
+
+class AppStoreNotificationSerializer(serializers.Serializer[None]):
+    signedPayload = serializers.CharField()
+
+
+class PushMessageSerializer(serializers.Serializer[None]):
+    # DRF removes declared fields from the class, so this does not shadow `Serializer.data`.
+    data = serializers.CharField()  # type: ignore[assignment]
+
+
+class PlayStoreNotificationSerializer(serializers.Serializer[None]):
+    message = PushMessageSerializer()

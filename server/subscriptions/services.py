@@ -3,6 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.events import publish_account_change
@@ -11,7 +12,6 @@ from common.errors import InvalidPurchaseError
 from common.rate_limits import consume_rate_limit
 from common.task_queue import enqueue_task
 from subscriptions.models import Status, Subscription
-from subscriptions.selectors import list_subscriptions_to_refresh
 from subscriptions.stores.base import Purchase, create_store_client
 
 logger = logging.getLogger(__name__)
@@ -85,7 +85,6 @@ def enqueue_refresh(*, store: str, purchase_id: str, is_sandbox: bool = False) -
     )
 
 
-def refresh_expiring_subscriptions() -> None:
-    subscriptions = list_subscriptions_to_refresh()
+def enqueue_refreshes(subscriptions: QuerySet[Subscription]) -> None:
     for arguments in subscriptions.values("store", "purchase_id", "is_sandbox"):
         enqueue_refresh(**arguments)

@@ -2,6 +2,7 @@ from celery import shared_task
 
 from common.errors import ServiceUnavailableError
 from subscriptions import services
+from subscriptions.selectors import list_subscriptions_to_refresh
 
 
 # Each delay stays below the Redis transport's one-hour visibility timeout.
@@ -17,4 +18,4 @@ def refresh_purchase(*, store: str, purchase_id: str, is_sandbox: bool) -> None:
 
 @shared_task
 def refresh_expiring_subscriptions() -> None:
-    services.refresh_expiring_subscriptions()
+    services.enqueue_refreshes(list_subscriptions_to_refresh())

@@ -2,8 +2,12 @@ from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
+import django_stubs_ext
 import environ
 from celery.schedules import crontab
+
+# Allows type arguments such as `ModelAdmin[Voice]` at run time.
+django_stubs_ext.monkeypatch()
 
 BASE_DIR = Path(__file__).resolve().parents[2]
 
@@ -49,6 +53,7 @@ TEMPLATES = [
                 "django.contrib.auth.context_processors.auth",
                 "django.contrib.messages.context_processors.messages",
                 "django.template.context_processors.request",
+                "pages.context_processors.get_operator_context",
             ]
         },
     }
@@ -110,7 +115,7 @@ EMAIL_TIMEOUT = 10
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["common.parsers.JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "common.exception_handler.handle_exception",
@@ -128,12 +133,14 @@ SPECTACULAR_SETTINGS = {
 # Celery and Channels
 
 REDIS_URL = env.str("REDIS_URL", default="")
+REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="roundcall:")
 REDIS_TIMEOUT_SECONDS = 2
 
 CELERY_BROKER_URL = REDIS_URL
 # A request that queues a task fails at once when the broker is down.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
+    "global_keyprefix": REDIS_KEY_PREFIX,
     "max_retries": 0,
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     "socket_timeout": REDIS_TIMEOUT_SECONDS,
@@ -160,6 +167,7 @@ CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
         "CONFIG": {
+            "prefix": f"{REDIS_KEY_PREFIX}channels",
             "hosts": [
                 {
                     "address": REDIS_URL,
@@ -167,7 +175,7 @@ CHANNEL_LAYERS: dict[str, Any] = {
                     # Must exceed the layer's 5 s blocking read; redis-py's default does not.
                     "socket_timeout": 7,
                 }
-            ]
+            ],
         },
     }
 }

@@ -43,7 +43,7 @@ def create_api_token() -> str:
         "aud": "appstoreconnect-v1",
         "bid": settings.APPLICATION_ID,
     }
-    private_key = Path(settings.APP_STORE_PRIVATE_KEY_PATH).read_bytes()
+    private_key = jwt.Key.load(Path(settings.APP_STORE_PRIVATE_KEY_PATH).read_bytes(), "ES256")
     return jwt.encode(claims, private_key, "ES256", headers={"kid": settings.APP_STORE_KEY_ID})
 
 

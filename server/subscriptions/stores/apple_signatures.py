@@ -23,7 +23,7 @@ def parse_timestamp(epoch_ms: float) -> datetime:
     return datetime.fromtimestamp(epoch_ms / 1000, UTC)
 
 
-def verify_chain(encoded_chain: list[str], signed_at: datetime) -> EllipticCurvePublicKey:
+def verify_chain(encoded_chain: list[str], signed_at: datetime) -> jwt.Key:
     """Returns the key of the leaf certificate. The root in `encoded_chain` is ignored."""
     leaf, intermediate, _ = (
         x509.load_der_x509_certificate(base64.b64decode(entry)) for entry in encoded_chain
@@ -46,7 +46,7 @@ def verify_chain(encoded_chain: list[str], signed_at: datetime) -> EllipticCurve
     public_key = leaf.public_key()
     if not isinstance(public_key, EllipticCurvePublicKey):
         raise TypeError("The leaf certificate has no elliptic-curve key")
-    return public_key
+    return jwt.Key.load(public_key, "ES256")
 
 
 def verify_signed_payload(signed_payload: str) -> dict[str, Any]:
