@@ -56,6 +56,6 @@ export function createPlan(pricing: Omit<Plan, 'terms'>): Plan {
   ];
   return {
     ...pricing,
-    terms: `${charges.join(', then ')}. Renews automatically until you cancel.`,
+    terms: `${charges.join(', then ')}.\nRenews automatically until you cancel.`,
   };
 }

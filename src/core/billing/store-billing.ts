@@ -26,7 +26,7 @@ const PLAY_STORE: StoreConfig = {
   manageSubscriptionUrl: `https://play.google.com/store/account/subscriptions?sku=${PLAY_PRODUCT_ID}&package=${Constants.expoConfig?.android?.package}`,
 };
 
-export function createStoreBilling(crashReporter?: CrashReporter): BillingService {
+export function createStoreBilling(crashReporter: CrashReporter): BillingService {
   const { store, productIds, manageSubscriptionUrl } =
     Platform.OS === 'ios' ? APP_STORE : PLAY_STORE;
 
@@ -61,7 +61,7 @@ export function createStoreBilling(crashReporter?: CrashReporter): BillingServic
       if (purchase.needsAcknowledgement) {
         // Play refunds after three days without this. The next check retries a failure.
         await StoreBilling.acknowledgePurchase(purchase.proof).catch((error: unknown) =>
-          crashReporter?.recordError('billing', error),
+          crashReporter.recordError('billing', error),
         );
       }
       return {

@@ -19,13 +19,18 @@ export async function listEntitlements(executor: SqlExecutor): Promise<CachedEnt
   }));
 }
 
+/** A lapse clears the link, so that the next purchase is sent to the account. */
 export async function saveEntitlement(
   executor: SqlExecutor,
   { source, premium, expiresAt, lastCheckedAt }: CachedEntitlement,
 ): Promise<void> {
   await executor.runAsync(
-    `INSERT OR REPLACE INTO entitlements (source, premium, expires_at, last_checked_at)
-     VALUES (?, ?, ?, ?)`,
+    `INSERT INTO entitlements (source, premium, expires_at, last_checked_at) VALUES (?, ?, ?, ?)
+     ON CONFLICT (source) DO UPDATE SET
+       premium = excluded.premium,
+       expires_at = excluded.expires_at,
+       last_checked_at = excluded.last_checked_at,
+       is_linked = is_linked AND excluded.premium`,
     [source, Number(premium), expiresAt, lastCheckedAt],
   );
 }
@@ -35,4 +40,18 @@ export async function deleteEntitlement(
   source: EntitlementSource,
 ): Promise<void> {
   await executor.runAsync('DELETE FROM entitlements WHERE source = ?', [source]);
+}
+
+export async function hasUnlinkedPurchase(executor: SqlExecutor): Promise<boolean> {
+  const row = await executor.getFirstAsync(
+    "SELECT 1 FROM entitlements WHERE source = 'store' AND premium AND NOT is_linked",
+    [],
+  );
+  return row !== null;
+}
+
+export async function setPurchaseLinked(executor: SqlExecutor, isLinked: boolean): Promise<void> {
+  await executor.runAsync("UPDATE entitlements SET is_linked = ? WHERE source = 'store'", [
+    Number(isLinked),
+  ]);
 }

@@ -5,5 +5,4 @@ export { SubscriptionSync } from './components/subscription-sync';
 export { usePremiumGate } from './hooks/use-premium-gate';
 export { usePremiumMutation } from './hooks/use-premium-mutation';
 export { preloadPremiumStatus } from './hooks/use-premium-status';
-export { assertPremium, PremiumRequiredError } from './premium-gate';
 export { PaywallScreen } from './screens/paywall-screen';

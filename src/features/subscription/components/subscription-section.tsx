@@ -1,4 +1,58 @@
-// SCAFFOLD
-export function SubscriptionSection(): null {
-  return null;
+import { useServices } from '@core/services';
+import { useThemeColors } from '@core/theme';
+import { Icon, ListRow, RowGroup, Section, useShowToast } from '@shared/components';
+import { useMutation } from '@tanstack/react-query';
+import { openURL } from 'expo-linking';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactNode, useEffect } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { getRestoreNotice } from '../billing-notices';
+import { useRestore } from '../hooks/use-store-mutations';
+import { PremiumStatusCard } from './premium-status-card';
+
+export function SubscriptionSection(): ReactNode {
+  const { billing } = useServices();
+  const colors = useThemeColors();
+  const showToast = useShowToast();
+  const restore = useRestore();
+  const restoreNotice = getRestoreNotice(restore);
+  const openManagePage = useMutation({
+    mutationFn: () => openURL(billing.manageSubscriptionUrl),
+    meta: { errorCategory: 'billing' },
+  });
+
+  useEffect(() => {
+    if (restoreNotice) showToast(restoreNotice);
+  }, [restoreNotice, showToast]);
+
+  return (
+    <Section label="Subscription">
+      <PremiumStatusCard />
+      <RowGroup>
+        <ListRow
+          icon={CreditCard}
+          title="Manage subscription"
+          subtitle={
+            openManagePage.isError
+              ? 'That didn’t open. Find Subscriptions in your store app.'
+              : undefined
+          }
+          accessory={<Icon icon={ExternalLink} size={18} color="textSecondary" />}
+          onPress={() => openManagePage.mutate()}
+        />
+        {restore.isPending ? (
+          <ListRow
+            icon={RotateCcw}
+            title="Restoring…"
+            accessory={<ActivityIndicator aria-hidden color={colors.textSecondary} />}
+          />
+        ) : (
+          <ListRow icon={RotateCcw} title="Restore purchases" onPress={() => restore.mutate()} />
+        )}
+      </RowGroup>
+    </Section>
+  );
 }
