@@ -16,6 +16,8 @@ import { createReconcileScheduler } from './reconcile-scheduler';
 // The notification's Play button is indistinguishable from an auto-resume, which is cancelled.
 const PAUSED_NOTIFICATION_TITLE = 'Paused. Open the app to resume.';
 
+type PlaybackServices = Pick<AppServices, 'clock' | 'crashReporter' | 'createAudioPlayer' | 'fileStore'>;
+
 interface PlaybackOptions {
   timeline: Timeline;
   voicePack: VoicePack;
@@ -42,7 +44,7 @@ interface Playback {
 let stopActivePlayback: (() => void) | undefined;
 
 /** Returns a paused playback of `timeline`. docs/session-timing.md explains its rules. */
-export function createPlayback(services: AppServices, options: PlaybackOptions): Playback {
+export function createPlayback(services: PlaybackServices, options: PlaybackOptions): Playback {
   const { clock, crashReporter } = services;
   const { timeline, voicePack, startPositionMs = 0, notificationTitle, onChange } = options;
   const scheduler = createReconcileScheduler(timeline, clock, () => reconcile());

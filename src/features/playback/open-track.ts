@@ -53,7 +53,7 @@ async function writeTrackFile(
 
 /** Renders the track to a file and returns its player, which is valid until `signal` aborts. */
 export async function openTrack(
-  { fileStore, createAudioPlayer }: AppServices,
+  { fileStore, createAudioPlayer }: Pick<AppServices, 'fileStore' | 'createAudioPlayer'>,
   options: OpenTrackOptions,
 ): Promise<AudioPlayer> {
   const { signal, onEvent } = options;

@@ -1,0 +1,143 @@
+import type { SqlExecutor } from '@core/database';
+import { upsertCombinations } from '@features/combinations/combination-repository';
+import { upsertWorkouts } from '@features/workouts/workout-repository';
+import { expect, type Page } from '@playwright/test';
+import { buildCombination, buildWorkout } from '@tests/factories';
+import { EIGHT_LONG_STRIKES } from '@tests/timeline-factories';
+
+import {
+  expectHeading,
+  getVisibleText,
+  openApp,
+  pressButton,
+  restartApp,
+  selectOption,
+} from '../support/app';
+import { captureState, test } from '../support/screenshots';
+import {
+  completeSession,
+  pressSessionControl,
+  seekSession,
+  startSession,
+} from '../support/session';
+
+const LONG_NAME = 'Wednesday Morning Heavy Bag Power Rounds';
+const COMBINATIONS = [
+  buildCombination({ id: 'long',
+    strikes: EIGHT_LONG_STRIKES,
+  }),
+  buildCombination({ id: 'finish', strikes: ['jab', 'lead_hook', 'low_kick'], finishId: 'finish' }),
+  buildCombination({ id: 'four', strikes: ['jab', 'cross', 'lead_hook', 'rear_roundhouse'] }),
+  buildCombination({ id: 'three', strikes: ['teep', 'cross', 'rear_knee'] }),
+];
+const COMBINATION_IDS = COMBINATIONS.map(({ id }) => id);
+
+async function openStarter(page: Page) {
+  await openApp(page);
+  await pressButton(page, 'Start Starter Workout');
+  await expect(getVisibleText(page, 'Volume check')).toBeVisible();
+}
+
+async function openSavedWorkout(page: Page, combinationIdsByRound: string[][]) {
+  await openApp(page, { isPremium: true });
+  const runAsync: SqlExecutor['runAsync'] = (...query) =>
+    page.evaluate((pageQuery) => roundcallDev.database.runAsync(...pageQuery), query);
+  const executor = { runAsync } as SqlExecutor;
+  await upsertCombinations(executor, COMBINATIONS);
+  await upsertWorkouts(executor, [
+    buildWorkout(combinationIdsByRound, { name: LONG_NAME, discipline: 'muay_thai', tempo: 0.5 }),
+  ]);
+  await restartApp(page);
+  await pressButton(page, /^My Workouts/);
+  await pressButton(page, new RegExp(`^${LONG_NAME}`));
+  await expect(getVisibleText(page, 'Volume check')).toBeVisible();
+}
+
+test('the Starter Workout', async ({ page }) => {
+  await openStarter(page);
+  await captureState(page, 'pre-session');
+  await selectOption(page, '60 s');
+  await page.getByRole('group', { name: 'Round 2' }).scrollIntoViewIfNeeded();
+  await captureState(page, 'pre-session-rounds');
+
+  await startSession(page);
+  await captureState(page, 'session-ready');
+  await seekSession(page, 62);
+  await captureState(page, 'session-work-starter');
+  await completeSession(page);
+  await captureState(page, 'summary-completed');
+});
+
+test('long combinations and a finish', async ({ page }) => {
+  await openSavedWorkout(page, [['four', 'three'], ['finish'], COMBINATION_IDS]);
+  await captureState(page, 'pre-session-saved');
+  await startSession(page);
+
+  await seekSession(page, 13);
+  await captureState(page, 'session-work');
+  await seekSession(page, 103);
+  await captureState(page, 'session-work-finish');
+  await seekSession(page, 161);
+  await captureState(page, 'session-rest');
+  await seekSession(page, 195);
+  await captureState(page, 'session-work-long');
+});
+
+test('pauses and an early end', async ({ page }) => {
+  await openStarter(page);
+  await startSession(page);
+  await seekSession(page, 185);
+  await pressSessionControl(page, 'Pause');
+  await captureState(page, 'session-paused');
+
+  await pressSessionControl(page, 'Resume');
+  await seekSession(page, 190);
+  await page.evaluate(() => roundcallDev.audio.raiseInterruption());
+  await expect(getVisibleText(page, 'Another sound interrupted us')).toBeVisible();
+  await captureState(page, 'session-interrupted');
+
+  await page.reload();
+  await expect(getVisibleText(page, 'Roundcall closed mid-workout')).toBeVisible();
+  await captureState(page, 'session-recovered');
+
+  await pressButton(page, 'End');
+  await expectHeading(page, 'End this workout?');
+  await captureState(page, 'session-end-confirmation');
+  await pressButton(page, 'End workout');
+  await expectHeading(page, 'Session ended');
+  await captureState(page, 'summary-abandoned');
+});
+
+test('audio and storage failures', async ({ page }) => {
+  await openStarter(page);
+  await page.evaluate(() => roundcallDev.audio.state.setState({ isFailing: true }));
+  await pressSessionControl(page, 'Start');
+  await captureState(page, 'session-audio-error');
+
+  await page.evaluate(() => (roundcallDev.fileStore.availableBytes = 0));
+  await pressSessionControl(page, 'Resume');
+  await captureState(page, 'session-storage-full');
+
+  await pressButton(page, 'Train without sound');
+  await captureState(page, 'session-without-sound');
+
+  await page.evaluate(() => roundcallDev.database.execAsync('PRAGMA query_only = ON'));
+  await pressButton(page, 'End');
+  await pressButton(page, 'End workout');
+  await expect(getVisibleText(page, 'Try again')).toBeVisible();
+  await captureState(page, 'session-save-failed');
+});
+
+test('a workout that needs edits', async ({ page }) => {
+  await openSavedWorkout(page, [['four'], []]);
+  await captureState(page, 'pre-session-needs-edits');
+});
+
+test('a deleted workout', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByRole('button', { name: 'Start Starter Workout' })).toBeVisible();
+  await page.evaluate(() => roundcallDev.database.execAsync('DELETE FROM workouts'));
+  await pressButton(page, 'Start Starter Workout');
+  await expectHeading(page, 'This workout is gone');
+  await captureState(page, 'pre-session-deleted');
+});
