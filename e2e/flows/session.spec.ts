@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import {
+  executeSql,
   expectHeading,
   getVisibleText,
   openApp,
@@ -79,7 +80,7 @@ test('ending after one of three rounds shows 1/3, abandoned, in history', async 
 test('a session that was killed resumes with audio in the same round', async ({ page }) => {
   await seekSession(page, 200);
   await expectHeading(page, 'Round 2/3');
-  await page.evaluate(() => roundcallDev.database.execAsync('SELECT 1 -- drains the write queue'));
+  await executeSql(page, 'SELECT 1 -- drains the write queue');
 
   await page.reload();
   await expect(getVisibleText(page, 'Roundcall closed mid-workout')).toBeVisible();
