@@ -1,8 +1,7 @@
 /** Replaces expo-audio in iOS and Android tests. Its behavior follows the 57.0.5 native source. */
+import { BYTES_PER_MS, WAV_HEADER_BYTES } from '@features/voices/domain';
 import type { AudioMetadata, AudioMode, AudioStatus } from 'expo-audio';
 import { Platform } from 'react-native';
-
-import { BYTES_PER_MS, WAV_HEADER_BYTES } from '@features/voices/domain';
 
 type StatusListener = (status: Partial<AudioStatus>) => void;
 

@@ -1,9 +1,4 @@
-import type { SqlExecutor } from '@core/database';
-import { upsertCombinations } from '@features/combinations/combination-repository';
-import { upsertWorkouts } from '@features/workouts/workout-repository';
 import { expect, type Page } from '@playwright/test';
-import { buildCombination, buildWorkout } from '@tests/factories';
-import { EIGHT_LONG_STRIKES } from '@tests/timeline-factories';
 
 import {
   executeSql,
@@ -11,7 +6,6 @@ import {
   getVisibleText,
   openApp,
   pressButton,
-  restartApp,
   selectOption,
 } from '../support/app';
 import { captureState, test } from '../support/screenshots';
@@ -21,36 +15,11 @@ import {
   seekSession,
   startSession,
 } from '../support/session';
-
-const LONG_NAME = 'Wednesday Morning Heavy Bag Power Rounds';
-const COMBINATIONS = [
-  buildCombination({ id: 'long',
-    strikes: EIGHT_LONG_STRIKES,
-  }),
-  buildCombination({ id: 'finish', strikes: ['jab', 'lead_hook', 'low_kick'], finishId: 'finish' }),
-  buildCombination({ id: 'four', strikes: ['jab', 'cross', 'lead_hook', 'rear_roundhouse'] }),
-  buildCombination({ id: 'three', strikes: ['teep', 'cross', 'rear_knee'] }),
-];
-const COMBINATION_IDS = COMBINATIONS.map(({ id }) => id);
+import { COMBINATION_IDS, openSavedWorkout } from '../support/session-workout';
 
 async function openStarter(page: Page) {
   await openApp(page);
   await pressButton(page, 'Start Starter Workout');
-  await expect(getVisibleText(page, 'Volume check')).toBeVisible();
-}
-
-async function openSavedWorkout(page: Page, combinationIdsByRound: string[][]) {
-  await openApp(page, { isPremium: true });
-  const runAsync: SqlExecutor['runAsync'] = (...query) =>
-    page.evaluate((pageQuery) => roundcallDev.database.runAsync(...pageQuery), query);
-  const executor = { runAsync } as SqlExecutor;
-  await upsertCombinations(executor, COMBINATIONS);
-  await upsertWorkouts(executor, [
-    buildWorkout(combinationIdsByRound, { name: LONG_NAME, discipline: 'muay_thai', tempo: 0.5 }),
-  ]);
-  await restartApp(page);
-  await pressButton(page, /^My Workouts/);
-  await pressButton(page, new RegExp(`^${LONG_NAME}`));
   await expect(getVisibleText(page, 'Volume check')).toBeVisible();
 }
 

@@ -16,7 +16,10 @@ import { createReconcileScheduler } from './reconcile-scheduler';
 // The notification's Play button is indistinguishable from an auto-resume, which is cancelled.
 const PAUSED_NOTIFICATION_TITLE = 'Paused. Open the app to resume.';
 
-type PlaybackServices = Pick<AppServices, 'clock' | 'crashReporter' | 'createAudioPlayer' | 'fileStore'>;
+type PlaybackServices = Pick<
+  AppServices,
+  'clock' | 'crashReporter' | 'createAudioPlayer' | 'fileStore'
+>;
 
 interface PlaybackOptions {
   timeline: Timeline;

@@ -50,17 +50,28 @@ describe('callouts', () => {
   });
 
   it('cycles through the combinations in order', () => {
-    const combinations = [['jab', 'jab'], ['jab', 'cross'], ['slip', 'cross']];
+    const combinations = [
+      ['jab', 'jab'],
+      ['jab', 'cross'],
+      ['slip', 'cross'],
+    ];
 
     const { callouts } = buildTestTimeline({ combinations });
 
-    expect(callouts.slice(0, 5).map((callout) => callout.combinationIndex)).toEqual([0, 1, 2, 0, 1]);
+    expect(callouts.slice(0, 5).map((callout) => callout.combinationIndex)).toEqual([
+      0, 1, 2, 0, 1,
+    ]);
   });
 
   it('skips a combination that cannot end before the bell', () => {
     const combinations = [EIGHT_KICKS, EIGHT_KICKS, ['jab', 'cross']];
 
-    const { callouts } = buildTestTimeline({ combinations, roundCount: 1, workSec: 30, tempo: 0.5 });
+    const { callouts } = buildTestTimeline({
+      combinations,
+      roundCount: 1,
+      workSec: 30,
+      tempo: 0.5,
+    });
 
     expect(callouts.map((callout) => callout.combinationIndex)).toEqual([0, 2]);
   });

@@ -80,7 +80,9 @@ describe('foreground service', () => {
 
     playback.pause();
 
-    expect(player.notificationTitle).toBe(isAndroid ? 'Paused. Open the app to resume.' : undefined);
+    expect(player.notificationTitle).toBe(
+      isAndroid ? 'Paused. Open the app to resume.' : undefined,
+    );
   });
 });
 
@@ -169,7 +171,12 @@ describe('interruptions', () => {
 
 describe('failures', () => {
   it.each([
-    ['throws', () => { throw new Error('Session activation failed'); }],
+    [
+      'throws',
+      () => {
+        throw new Error('Session activation failed');
+      },
+    ],
     ['has no effect', () => undefined],
   ])('returns to paused and reports it when play %s', async (_description, play) => {
     const { playback, player, crashReporter } = await startPlayback();
@@ -220,8 +227,12 @@ describe('teardown', () => {
   it('frees the player and the file at the end of the track', async () => {
     const { player, fileStore } = await startPlayback(timeline.trackDurationMs + 250);
 
-    const callOrder = [player.pause, player.clearLockScreenControls, player.remove, player.release]
-      .flatMap((method) => method.mock.invocationCallOrder);
+    const callOrder = [
+      player.pause,
+      player.clearLockScreenControls,
+      player.remove,
+      player.release,
+    ].flatMap((method) => method.mock.invocationCallOrder);
 
     expect(callOrder).toHaveLength(4);
     expect(callOrder).toEqual([...callOrder].sort((first, second) => first - second));

@@ -3,7 +3,12 @@ import { buildTestTimeline, defaultVoicePack } from '@tests/timeline-factories';
 
 import { getTrackByteCount, renderTrack } from '../domain';
 
-const timeline = buildTestTimeline({ roundCount: 5, workSec: 180, tempo: 1.3, encouragement: true });
+const timeline = buildTestTimeline({
+  roundCount: 5,
+  workSec: 180,
+  tempo: 1.3,
+  encouragement: true,
+});
 
 const getByteOffset = (timeMs: number) => WAV_HEADER_BYTES + timeMs * BYTES_PER_MS;
 

@@ -10,7 +10,10 @@ const SMALLEST_AREA = { width: 288, height: 116 };
 it('uses the full font size when there is room', () => {
   const labels = ['Jab', 'Cross', 'Lead hook', 'Rear roundhouse'];
 
-  expect(fitChips(labels, { width: 358, height: 280 })).toMatchObject({ fontSize: 30, rows: [[0, 1, 2], [3]] });
+  expect(fitChips(labels, { width: 358, height: 280 })).toMatchObject({
+    fontSize: 30,
+    rows: [[0, 1, 2], [3]],
+  });
 });
 
 it('fits every combination, in order, on the smallest screen', () => {

@@ -2,7 +2,12 @@ import { buildTestTimeline, GET_READY_MS } from '@tests/timeline-factories';
 
 import { getSessionDisplayState, listCalledLabels } from '../domain/display-state';
 
-const timeline = buildTestTimeline({ combinations: [['jab', 'cross', 'lead_hook'], ['slip', 'cross']] });
+const timeline = buildTestTimeline({
+  combinations: [
+    ['jab', 'cross', 'lead_hook'],
+    ['slip', 'cross'],
+  ],
+});
 const [firstCallout, secondCallout] = timeline.callouts;
 
 it.each([
@@ -12,9 +17,15 @@ it.each([
   [70_000, 'rest', 0, 30],
   [100_000, 'work', 1, 60],
   [250_000, 'work', 2, 0],
-])('at %d ms shows %s of round index %d with %d s left', (elapsedMs, kind, roundIndex, phaseRemainingSec) => {
-  expect(getSessionDisplayState(timeline, elapsedMs)).toMatchObject({ phase: { kind, roundIndex }, phaseRemainingSec });
-});
+])(
+  'at %d ms shows %s of round index %d with %d s left',
+  (elapsedMs, kind, roundIndex, phaseRemainingSec) => {
+    expect(getSessionDisplayState(timeline, elapsedMs)).toMatchObject({
+      phase: { kind, roundIndex },
+      phaseRemainingSec,
+    });
+  },
+);
 
 it('shows the first combination during the opening bell, with no strike active', () => {
   expect(getSessionDisplayState(timeline, GET_READY_MS)).toMatchObject({

@@ -58,7 +58,9 @@ describe('without JS timers', () => {
   });
 
   it('ends 15 × 300 s within 50 ms of the formula despite late and missing ticks', async () => {
-    const { session, player, database } = await startSession(buildSnapshot({ rounds: 15, workSec: 300 }));
+    const { session, player, database } = await startSession(
+      buildSnapshot({ rounds: 15, workSec: 300 }),
+    );
     const formulaMs = (10 + 15 * 300 + 14 * 30) * 1000;
     const expectedEndedAt = Date.now() - player.currentTime * 1000 + formulaMs;
 

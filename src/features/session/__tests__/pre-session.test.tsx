@@ -1,4 +1,5 @@
 import { getSettings, saveSettings } from '@features/settings';
+import { saveInstalledVoice } from '@features/voices/voice-pack-repository';
 import { findWorkout } from '@features/workouts';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices, type TestServices } from '@tests/create-test-services';
@@ -8,7 +9,11 @@ import { advanceTime, enterText, pressControl, renderRoute } from '@tests/render
 import { completeSession, startSession } from '@tests/session-helpers';
 
 import { listCheckpoints } from '../checkpoint-repository';
-import { createServicesWithWorkout, FINISH_COMBINATION, PLAIN_COMBINATION } from './session-test-support';
+import {
+  createServicesWithWorkout,
+  FINISH_COMBINATION,
+  PLAIN_COMBINATION,
+} from './session-test-support';
 
 function openPreSession(services: TestServices, workoutId = 'test-workout') {
   return renderRoute(services, 'PreSession', { workoutId });
@@ -58,7 +63,9 @@ describe('who can start', () => {
   });
 
   it('disables Start for a workout that needs edits', async () => {
-    await openPreSession(await createServicesWithWorkout(buildWorkout([[PLAIN_COMBINATION.id], []])));
+    await openPreSession(
+      await createServicesWithWorkout(buildWorkout([[PLAIN_COMBINATION.id], []])),
+    );
 
     expect(screen.getByText('Needs edits')).toBeOnTheScreen();
     expect(getStartButton()).toBeDisabled();
@@ -148,14 +155,23 @@ describe('sound', () => {
     expect(fakeDevice.audioModes).toMatchObject([{ interruptionMode: 'duckOthers' }]);
   });
 
-  it('starts in the default voice, with a notice, when the selected pack is missing', async () => {
-    const services = await createTestServices();
-    await saveSettings(services.database, { voiceId: 'missing' });
-    await openPreSession(services, 'starter');
-    expect(screen.getByText('Using the default voice')).toBeOnTheScreen();
+  it.each([
+    ['missing', 'other.zip'],
+    ['corrupt', 'selected.zip'],
+  ])(
+    'starts in the default voice, with a notice, if the pack is %s',
+    async (_description, fileName) => {
+      const services = await createTestServices();
+      const voice = { id: 'selected', name: 'Selected', description: '', version: 1, size: 0 };
+      await saveInstalledVoice(services.database, { ...voice, localPath: 'selected.zip' });
+      await saveSettings(services.database, { voiceId: voice.id });
+      services.fileStore.createFile({ directory: 'document', name: fileName }).close();
+      await openPreSession(services, 'starter');
+      expect(screen.getByText('Using the default voice')).toBeOnTheScreen();
 
-    await startSession();
+      await startSession();
 
-    expect(getFakePlayer().isAudible).toBe(true);
-  });
+      expect(getFakePlayer().isAudible).toBe(true);
+    },
+  );
 });

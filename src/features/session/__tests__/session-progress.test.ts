@@ -1,6 +1,10 @@
 import { buildTestTimeline, GET_READY_MS } from '@tests/timeline-factories';
 
-import { countFinishedRounds, getSessionProgress, getWorkSecDone } from '../domain/session-progress';
+import {
+  countFinishedRounds,
+  getSessionProgress,
+  getWorkSecDone,
+} from '../domain/session-progress';
 
 const timeline = buildTestTimeline({ combinations: [['jab', 'cross', 'teep', 'rear_knee']] });
 

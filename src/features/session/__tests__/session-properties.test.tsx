@@ -10,7 +10,16 @@ import type { LiveSession, LiveSessionState } from '../live-session-store';
 import { recoverSession } from '../recover-session';
 import { buildSnapshot, createTestSession } from './session-test-support';
 
-const ACTIONS = ['wait', 'pause', 'resume', 'skipRest', 'call', 'missedCall', 'stall', 'kill'] as const;
+const ACTIONS = [
+  'wait',
+  'pause',
+  'resume',
+  'skipRest',
+  'call',
+  'missedCall',
+  'stall',
+  'kill',
+] as const;
 const RUN_OPTIONS = { seed: 20270109, numRuns: 40 };
 const SESSION_DURATION_MS = 85_000;
 
@@ -63,16 +72,19 @@ async function runScenario({ steps, shouldComplete }: Scenario) {
   const killLossesMs: number[] = [];
   const getElapsedMs = ({ store }: LiveSession) => store.getState().playback.elapsedMs;
   const observeSession = ({ store }: LiveSession) =>
-    store.subscribe((next, previous) => changes.push({ previous: previous.playback, next: next.playback }));
+    store.subscribe((next, previous) =>
+      changes.push({ previous: previous.playback, next: next.playback }),
+    );
 
   let session = createTestSession(services, buildSnapshot({ rounds: 2, workSec: 30, restSec: 15 }));
   observeSession(session);
   session.play();
   for (const step of steps) {
     await applyStep(session, step);
+    const displayedMs = getElapsedMs(session);
     const recoveredSession = step.action === 'kill' && (await killAndRecover(session));
     if (!recoveredSession) continue;
-    killLossesMs.push(getElapsedMs(session) - getElapsedMs(recoveredSession));
+    killLossesMs.push(displayedMs - getElapsedMs(recoveredSession));
     session = recoveredSession;
     observeSession(session);
   }
@@ -81,7 +93,9 @@ async function runScenario({ steps, shouldComplete }: Scenario) {
   await advanceTime(1000);
   if (shouldComplete) session.play();
   else session.end();
-  await advanceTime(SESSION_DURATION_MS + 5000);
+  await advanceTime(1000);
+  stallJs(SESSION_DURATION_MS + 5000);
+  await advanceTime(1000);
   session.end();
   await killAndRecover(session);
   return { changes, killLossesMs };
@@ -91,7 +105,9 @@ function checkEveryScenario(
   assertResult: (result: Awaited<ReturnType<typeof runScenario>>) => void | Promise<void>,
 ) {
   return fc.assert(
-    fc.asyncProperty(scenarioArbitrary, async (scenario) => assertResult(await runScenario(scenario))),
+    fc.asyncProperty(scenarioArbitrary, async (scenario) =>
+      assertResult(await runScenario(scenario)),
+    ),
     RUN_OPTIONS,
   );
 }
@@ -99,20 +115,24 @@ function checkEveryScenario(
 describe('over any sequence of pauses, interruptions, stalls and kills', () => {
   it('never runs time backwards', () =>
     checkEveryScenario(({ changes }) => {
-      expect(changes.filter(({ previous, next }) => next.elapsedMs < previous.elapsedMs)).toEqual([]);
+      expect(changes.filter(({ previous, next }) => next.elapsedMs < previous.elapsedMs)).toEqual(
+        [],
+      );
     }));
 
   it('never advances time while paused', () =>
     checkEveryScenario(({ changes }) => {
       const pausedAdvances = changes.filter(
         ({ previous, next }) =>
-          previous.status === 'paused' && next.status === 'paused' && next.elapsedMs !== previous.elapsedMs,
+          previous.status === 'paused' &&
+          next.status === 'paused' &&
+          next.elapsedMs !== previous.elapsedMs,
       );
 
       expect(pausedAdvances).toEqual([]);
     }));
 
-  it('loses at most 5 s to a kill, and gains nothing', () =>
+  it('loses at most 5 s of displayed time to a kill, and gains nothing', () =>
     checkEveryScenario(({ killLossesMs }) => {
       expect(killLossesMs.filter((lossMs) => lossMs < 0 || lossMs > 5000)).toEqual([]);
     }));

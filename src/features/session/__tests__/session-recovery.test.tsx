@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import type { TestServices } from '@tests/create-test-services';
 import { getFakePlayer } from '@tests/expo-audio-fake';
 import { advanceTime, pressControl, renderApp, renderRoute } from '@tests/render-app';
-import { abandonSession, completeSession, killApp, pressSessionControl, seekSession, startSession } from '@tests/session-helpers';
+import {
+  abandonSession,
+  completeSession,
+  killApp,
+  pressSessionControl,
+  seekSession,
+  startSession,
+} from '@tests/session-helpers';
 
 import { createServicesWithWorkout } from './session-test-support';
 

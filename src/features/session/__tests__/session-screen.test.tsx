@@ -5,10 +5,20 @@ import { createTestServices, type TestServices } from '@tests/create-test-servic
 import { getFakePlayer } from '@tests/expo-audio-fake';
 import { buildWorkout } from '@tests/factories';
 import { advanceTime, flushUpdates, pressControl, renderRoute } from '@tests/render-app';
-import { abandonSession, completeSession, pressSessionControl, seekSession, startSession } from '@tests/session-helpers';
+import {
+  abandonSession,
+  completeSession,
+  pressSessionControl,
+  seekSession,
+  startSession,
+} from '@tests/session-helpers';
 import { BackHandler } from 'react-native';
 
-import { createServicesWithWorkout, FINISH_COMBINATION, PLAIN_COMBINATION } from './session-test-support';
+import {
+  createServicesWithWorkout,
+  FINISH_COMBINATION,
+  PLAIN_COMBINATION,
+} from './session-test-support';
 
 /** Starts three 60 s rounds: work at 10 s, 100 s and 190 s, and rest at 70 s and 160 s. */
 async function openSession(services?: TestServices, workoutId = 'test-workout') {
@@ -19,7 +29,8 @@ async function openSession(services?: TestServices, workoutId = 'test-workout') 
 }
 
 const getCountdown = () => screen.getByRole('timer');
-const listChipLabels = () => screen.getAllByRole('listitem').map((chip) => chip.props['aria-label']);
+const listChipLabels = () =>
+  screen.getAllByRole('listitem').map((chip) => chip.props['aria-label']);
 
 describe('a round', () => {
   it('moves each chip from upcoming through active to done', async () => {
@@ -156,7 +167,10 @@ describe('ending', () => {
   });
 
   it('names the camp session and shows the unlocked achievement', async () => {
-    const { database } = await openSession(await createTestServices({ isPremium: true }), 'camp-boxing-1');
+    const { database } = await openSession(
+      await createTestServices({ isPremium: true }),
+      'camp-boxing-1',
+    );
 
     await completeSession();
 

@@ -18,7 +18,10 @@ export const FINISH_COMBINATION = buildCombination({
 });
 
 /** By default: three 60 s rounds of jab, cross with 30 s of rest. */
-export function buildSnapshot({ rounds = 3, ...overrides }: Partial<Workout> = {}): SessionSnapshot {
+export function buildSnapshot({
+  rounds = 3,
+  ...overrides
+}: Partial<Workout> = {}): SessionSnapshot {
   return {
     id: 'test-session',
     startedAt: Date.now(),

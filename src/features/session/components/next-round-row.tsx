@@ -1,6 +1,6 @@
 import { FinishBadge } from '@features/combinations';
 import type { CalloutStyle } from '@features/settings/domain';
-import { StrikeChips, StrikeThumbnail } from '@features/strikes';
+import { StrikeChips, StrikeFigure } from '@features/strikes';
 import { getSignatureStrike, getStrike } from '@features/strikes/domain';
 import { Text } from '@shared/components';
 import type { ReactNode } from 'react';
@@ -10,42 +10,56 @@ import { wrapChips } from '../domain/chip-layout';
 import { listCalledLabels } from '../domain/display-state';
 import type { SessionCombination } from '../domain/session-snapshot';
 
-/** The screen margins, the card's padding and the thumbnail. */
-const RESERVED_WIDTH = 142;
-const FINISH_BADGE_WIDTH = 82;
-const CHIP_CHARACTER_WIDTH = 7.4;
-const MAX_CHIP_ROW_COUNT = 2;
+/** The screen margins, and the card's padding and border. */
+const RESERVED_WIDTH = 66;
+const COLUMN_GAP = 12;
+const FINISH_BADGE_WIDTH = 70;
+const MIN_THUMBNAIL_SIZE = 44;
+/** The dimensions of `StrikeChips`, at the default text size. */
+const CHIP = { characterWidth: 7.4, lineHeight: 18, height: 30, paddingX: 10, gap: 6 };
 
 interface NextRoundRowProps {
   combination: SessionCombination;
   calloutStyle: CalloutStyle;
-  /** One line of text, for a short screen. */
-  isCompact: boolean;
+  height: number;
 }
 
 /** A row of fixed height. A combination whose chips would exceed it is shown as text. */
 export function NextRoundRow({
   combination: { strikes, finishId },
   calloutStyle,
-  isCompact,
+  height,
 }: NextRoundRowProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const hasThumbnail = height >= MIN_THUMBNAIL_SIZE;
+  const thumbnailWidth = hasThumbnail ? height + COLUMN_GAP : 0;
+  const badgeWidth = finishId ? FINISH_BADGE_WIDTH * fontScale + COLUMN_GAP : 0;
   const chipRows = wrapChips(
     strikes.map(getStrike).map(({ label, number }) => (number ? `${number} ${label}` : label)),
-    { characterWidth: CHIP_CHARACTER_WIDTH * fontScale, paddingX: 10, gap: 6 },
-    width - RESERVED_WIDTH - (finishId ? FINISH_BADGE_WIDTH * fontScale : 0),
+    { ...CHIP, characterWidth: CHIP.characterWidth * fontScale },
+    width - RESERVED_WIDTH - thumbnailWidth - badgeWidth,
   );
+  const chipsHeight = chipRows.length * (CHIP.height * fontScale + CHIP.gap) - CHIP.gap;
+  const textLineCount = Math.max(1, Math.floor(height / (CHIP.lineHeight * fontScale)));
 
   return (
-    <View className={`flex-row items-center gap-3 ${isCompact ? 'min-h-6' : 'min-h-[66px]'}`}>
-      {!isCompact && <StrikeThumbnail strikeCode={getSignatureStrike(strikes)} />}
+    <View className="flex-row items-center" style={{ height, gap: COLUMN_GAP }}>
+      {hasThumbnail && (
+        <View className="rounded-2xl bg-control-background p-1">
+          <StrikeFigure
+            strikeCode={getSignatureStrike(strikes)}
+            size={height - 8}
+            backgroundColor="controlBackground"
+          />
+        </View>
+      )}
       <View className="flex-1">
-        {isCompact || chipRows.length > MAX_CHIP_ROW_COUNT ? (
-          <Text variant="chip" numberOfLines={isCompact ? 1 : 3} maxFontSizeMultiplier={1.3}>
+        {chipsHeight <= height ? (
+          <StrikeChips strikeCodes={strikes} />
+        ) : (
+          <Text variant="chip" numberOfLines={textLineCount} maxFontSizeMultiplier={1.5}>
             {listCalledLabels(strikes, calloutStyle).join(', ')}
           </Text>
-        ) : (
-          <StrikeChips strikeCodes={strikes} />
         )}
       </View>
       {finishId && <FinishBadge />}

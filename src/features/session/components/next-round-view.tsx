@@ -1,4 +1,5 @@
 import { Button, Card, Text } from '@shared/components';
+import clamp from 'lodash/clamp';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -8,8 +9,10 @@ import type { LiveSession } from '../live-session-store';
 import { NextRoundRow } from './next-round-row';
 
 const VISIBLE_COMBINATION_COUNT = 3;
-/** The height of the card with thumbnails and of Skip rest, at the default text size. */
-const FULL_LAYOUT_HEIGHT = 400;
+/** The card without its rows, and Skip rest, at the default text size. */
+const RESERVED_HEIGHT = 202;
+const MIN_ROW_HEIGHT = 30;
+const MAX_ROW_HEIGHT = 66;
 
 interface NextRoundViewProps {
   session: LiveSession;
@@ -30,11 +33,16 @@ export function NextRoundView({ session, availableHeight }: NextRoundViewProps):
   const hiddenCount = combinations.length - VISIBLE_COMBINATION_COUNT;
   const theme = workout.roundPlans[roundIndex]?.theme;
   const isLastRound = roundIndex > 0 && roundIndex === workout.rounds - 1;
-  const isCompact = availableHeight < FULL_LAYOUT_HEIGHT * Math.max(fontScale, 1);
+  const rowHeight = clamp(
+    Math.floor((availableHeight - RESERVED_HEIGHT * fontScale) / VISIBLE_COMBINATION_COUNT),
+    MIN_ROW_HEIGHT,
+    MAX_ROW_HEIGHT,
+  );
+  const isCompact = rowHeight === MIN_ROW_HEIGHT;
 
   return (
     <View className="flex-1 justify-between gap-2">
-      <Card className={`shrink overflow-hidden ${isCompact ? 'gap-1 py-3' : 'mt-2 gap-2'}`}>
+      <Card className={`shrink overflow-hidden ${isCompact ? 'gap-1 py-2' : 'mt-2 gap-2'}`}>
         <View>
           <View className="flex-row items-center justify-between">
             <Text variant="heading" role="heading">
@@ -55,7 +63,7 @@ export function NextRoundView({ session, availableHeight }: NextRoundViewProps):
             key={combinationIndex}
             combination={combination}
             calloutStyle={calloutStyle}
-            isCompact={isCompact}
+            height={rowHeight}
           />
         ))}
         {hiddenCount > 0 && (

@@ -3,9 +3,9 @@ import { isAudioError, type PauseReason } from '@features/playback/domain';
 import { StrikeFigure } from '@features/strikes';
 import { VoiceFallbackNotice } from '@features/voices';
 import { Button, Notice, type NoticeProps, SAVE_FAILED_NOTICE } from '@shared/components';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Pause from 'lucide-react-native/icons/pause';
 import Phone from 'lucide-react-native/icons/phone';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -52,8 +52,10 @@ export function PausedView({ session }: { session: LiveSession }): ReactNode {
           <StrikeFigure strikeCode={undefined} size={figureSize} tone="muted" />
         )}
       </View>
-      <Notice {...(pauseReason ? PAUSE_NOTICES[pauseReason] : SAVE_FAILED_NOTICE)} />
-      {pauseReason === 'notStarted' && <VoiceFallbackNotice />}
+      <View className="shrink gap-2 overflow-hidden">
+        <Notice {...(pauseReason ? PAUSE_NOTICES[pauseReason] : SAVE_FAILED_NOTICE)} />
+        {pauseReason === 'notStarted' && <VoiceFallbackNotice />}
+      </View>
       {isAudioError(pauseReason) && (
         <Button
           label="Train without sound"

@@ -11,7 +11,7 @@ type ChipState = 'done' | 'active' | 'upcoming';
 const ACTIVE_SCALE = 1.04;
 const BORDER_WIDTH = 1;
 const CHIP_STYLES: Record<ChipState, { className: string; textColor: ColorToken }> = {
-  done: { className: 'border-border', textColor: 'textSecondary' },
+  done: { className: 'border-text/20', textColor: 'textSecondary' },
   active: { className: 'border-accent bg-accent', textColor: 'onAccent' },
   upcoming: { className: 'border-control-background bg-control-background', textColor: 'text' },
 };

@@ -17,11 +17,13 @@ interface SessionControlsProps {
 
 export function SessionControls({ session, onRequestEnd }: SessionControlsProps): ReactNode {
   const navigation = useAppNavigation();
-  const runOnSingleTap = useDoubleTapGuard();
-  const { isPaused, hasSaveFailed } = useSessionState(session, ({ playback, recordStatus }) => ({
-    isPaused: playback.status === 'paused',
+  const { pauseReason, hasSaveFailed } = useSessionState(session, ({ playback, recordStatus }) => ({
+    pauseReason: playback.pauseReason,
     hasSaveFailed: recordStatus === 'failed',
   }));
+  const isPaused = pauseReason !== null;
+  // Pause appears where Start was, unless the session was recovered at launch.
+  const runOnSingleTap = useDoubleTapGuard({ isMountedByTap: pauseReason !== 'notStarted' });
 
   if (hasSaveFailed) {
     return (

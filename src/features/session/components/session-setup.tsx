@@ -57,7 +57,7 @@ export function SessionSetup({
 
   return (
     <StackScreen accessory={editButton} footer={footer}>
-      <View className="gap-1">
+      <View className="gap-1 pt-1">
         <Text variant="label" color="accent">
           {joinMetadata(DISCIPLINE_LABELS[workout.discipline], LEVEL_LABELS[workout.level])}
         </Text>
@@ -89,7 +89,7 @@ export function SessionSetup({
       <Notice
         icon={Ear}
         title="Throw each strike as it’s called"
-        message="Start your music first, then put the phone down."
+        message="Music on first, then phone down."
       />
       <SoundSettings
         sampleStrikes={combinationsByRound.flat()[0]?.strikes}

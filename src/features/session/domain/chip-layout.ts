@@ -1,4 +1,5 @@
-const MAX_FONT_SIZE = 30;
+/** Gives 30 pt between the margins of a 390 pt screen. */
+const MAX_FONT_SIZE_PER_WIDTH = 30 / 358;
 const MIN_FONT_SIZE = 12;
 /** An upper estimate of the mean width of a capital in the display font, relative to its size. */
 const CHARACTER_WIDTH_EM = 0.48;
@@ -54,7 +55,7 @@ export function fitChips(
   labels: readonly string[],
   area: { width: number; height: number },
 ): ChipLayout {
-  let layout = layOutChips(labels, MAX_FONT_SIZE, area.width);
+  let layout = layOutChips(labels, Math.round(area.width * MAX_FONT_SIZE_PER_WIDTH), area.width);
   while (layout.totalHeight > area.height && layout.fontSize > MIN_FONT_SIZE) {
     layout = layOutChips(labels, layout.fontSize - 1, area.width);
   }

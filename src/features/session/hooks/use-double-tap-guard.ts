@@ -3,13 +3,14 @@ import { useRef } from 'react';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-/**
- * Returns a function that runs its action unless the tap is the second of a double tap. Mounting
- * counts as a tap, because the controls appear where Start was.
- */
-export function useDoubleTapGuard(): (action: () => void) => void {
+/** Returns a function that runs its action unless the tap is the second of a double tap. */
+export function useDoubleTapGuard({
+  isMountedByTap,
+}: {
+  isMountedByTap: boolean;
+}): (action: () => void) => void {
   const { clock } = useServices();
-  const lastTapMsRef = useRef(clock.getMonotonicMs());
+  const lastTapMsRef = useRef(isMountedByTap ? clock.getMonotonicMs() : -Infinity);
 
   return (action) => {
     const nowMs = clock.getMonotonicMs();

@@ -43,7 +43,7 @@ export function SessionScreen(): ReactNode {
         <Countdown session={session} />
         <SessionBody session={session} />
       </Screen>
-      {isConfirmingEnd && (
+      {isConfirmingEnd && !recordStatus && (
         <EndSessionSheet session={session} onClose={() => setIsConfirmingEnd(false)} />
       )}
     </>

@@ -1,0 +1,1 @@
+export { requiresPremium } from './start-rules';
