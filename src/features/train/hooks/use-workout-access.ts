@@ -1,4 +1,5 @@
 import { useAppNavigation } from '@core/routes';
+import { requiresPremium } from '@features/session/domain';
 import { useSettings } from '@features/settings';
 import { usePremiumGate } from '@features/subscription';
 import type { Workout } from '@features/workouts/domain';
@@ -15,7 +16,7 @@ export function useWorkoutAccess(): WorkoutAccess {
   const { isPremium } = usePremiumGate();
 
   function isLocked(workout: Workout): boolean {
-    return !isPremium && (workout.premium || starterUsed);
+    return !isPremium && requiresPremium(workout, starterUsed);
   }
 
   function openWorkout(workout: Workout): void {
