@@ -1,4 +1,5 @@
 import { useAppNavigation } from '@core/routes';
+import { DISCIPLINE_LABELS } from '@core/training';
 import { AnimatedStrikeFigure } from '@features/strikes';
 import { PremiumButton } from '@features/subscription';
 import { formatWorkoutLength } from '@features/workouts/domain';
@@ -9,18 +10,18 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CAMP_PHASE_LABELS, type CampProgress, type CampSessionProgress } from '../domain';
+import type { CampProgress, CampSessionProgress } from '../domain';
 
 function NextSession({ session }: { session: CampSessionProgress }): ReactNode {
   const navigation = useAppNavigation();
-  const { order, phase, featuredStrike, workout } = session;
+  const { order, featuredStrike, workout } = session;
 
   return (
     <>
       <View className="flex-row items-center gap-2 pt-1">
         <View className="flex-1 gap-1">
           <Text variant="label" color="accent">
-            {joinMetadata('Next', CAMP_PHASE_LABELS[phase])}
+            {joinMetadata('Next', DISCIPLINE_LABELS[workout.discipline])}
           </Text>
           <Text variant="heading" className="text-[32px] leading-[34px]">
             {workout.name}
