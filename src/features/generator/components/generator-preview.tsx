@@ -75,13 +75,13 @@ export function GeneratorPreview({
       }
     >
       <View className="flex-row gap-2 max-[359px]:gap-1">
-        <StatTile label="Rounds" value={String(workout.rounds)} />
+        <StatTile label="Rounds" value={String(workout.rounds)} className="basis-[64px]" />
         <StatTile label="Work" value={formatDuration(workout.workSec)} />
         <StatTile label="Rest" value={formatDuration(workout.restSec)} />
         <StatTile
           label="Total"
           value={formatDuration(getTotalDurationSec(workout))}
-          className="basis-[80px]"
+          className="basis-[78px]"
         />
       </View>
       {getCombinationsByRound(workout.roundPlans, library).map((combinations, roundIndex) => (

@@ -49,6 +49,13 @@ export function RoundEditor({
 
   return (
     <View className="gap-3">
+      {uncalledCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(uncalledCount, 'combination')} won’t fit`}
+          message={`There’s time to call ${combinations.length - uncalledCount} of these ${combinations.length}. Add work time or raise the pace.`}
+        />
+      )}
       <Card className={`gap-0 p-0 ${error ? 'border-error' : ''}`}>
         <View className="gap-2 p-4">
           <RoundHeader roundIndex={roundIndex} theme={theme} combinationCount={combinations.length}>
@@ -76,7 +83,7 @@ export function RoundEditor({
             <Button label="Add combinations" icon={Plus} variant="secondary" onPress={openPicker} />
           ) : (
             <Text variant="secondary" className="text-center">
-              This round is full. A round holds up to {MAX_COMBINATIONS_PER_ROUND} combinations.
+              A round holds up to {MAX_COMBINATIONS_PER_ROUND} combinations.
             </Text>
           )}
           <CombinationPickerSheet
@@ -90,13 +97,6 @@ export function RoundEditor({
           />
         </View>
       </Card>
-      {uncalledCount > 0 && (
-        <Notice
-          tone="warning"
-          title={`${formatCount(uncalledCount, 'combination')} won’t fit`}
-          message={`There’s time to call ${combinations.length - uncalledCount} of these ${combinations.length}. Add work time or raise the pace.`}
-        />
-      )}
     </View>
   );
 }

@@ -33,7 +33,7 @@ export function TimingSheet({
   const { label, formatValue, parseText } = TIMING_FIELDS[fieldName];
   const { hint, keyboardType } = INPUT_OPTIONS[fieldName];
   const inputSchema = z.string().transform(parseText).pipe(timingSchema.shape[fieldName]);
-  const { control, handleSubmit } = useForm<{ input: string }, unknown, { input: number }>({
+  const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(z.object({ input: inputSchema })),
     defaultValues: { input: formatValue(initialValue) },
   });

@@ -26,10 +26,13 @@ export function WorkoutLoader({ workoutId, children }: WorkoutLoaderProps): Reac
         {() => (
           <EmptyState
             pose="roll"
-            title="Workout not found"
-            message="This workout is no longer on your phone."
+            title="This workout is gone"
+            message="It was deleted or never saved. Your history still has every session you did with it."
           >
-            <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
+            <Button
+              label="Find a workout"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Train' })}
+            />
           </EmptyState>
         )}
       </QueryView>
