@@ -2,7 +2,7 @@ import { upsertCombinations } from '@features/combinations/combination-repositor
 import { createTestDatabase } from '@tests/create-test-database';
 import { buildCombination, buildWorkout } from '@tests/factories';
 
-import { findWorkout, upsertWorkouts } from '../workout-repository';
+import { deleteSavedWorkout, findWorkout, upsertWorkouts } from '../workout-repository';
 
 it('reads back every field of a saved workout', async () => {
   const database = await createTestDatabase();
@@ -16,6 +16,16 @@ it('reads back every field of a saved workout', async () => {
   });
 
   await upsertWorkouts(database, [workout]);
+
+  expect(await findWorkout(database, workout.id)).toEqual(workout);
+});
+
+it('does not delete a bundled workout', async () => {
+  const database = await createTestDatabase();
+  const workout = buildWorkout([[]], { kind: 'structured' });
+  await upsertWorkouts(database, [workout]);
+
+  await deleteSavedWorkout(database, workout.id);
 
   expect(await findWorkout(database, workout.id)).toEqual(workout);
 });
