@@ -18,10 +18,12 @@ function interpolateJoints(start: Pose, end: Pose, fraction: number): Pose['join
 /** Passes through the guard, so that a repeated strike is visibly thrown again. */
 export function getTransitionPose(start: Pose, end: Pose, progress: number): Pose {
   'worklet';
-  if (progress < RECOVERY_FRACTION) {
-    const joints = interpolateJoints(start, GUARD_POSE, progress / RECOVERY_FRACTION);
+  const startsInGuard = start.activeParts.length === 0;
+  const recoveryFraction = startsInGuard ? 0 : RECOVERY_FRACTION;
+  if (progress < recoveryFraction) {
+    const joints = interpolateJoints(start, GUARD_POSE, progress / recoveryFraction);
     return { ...GUARD_POSE, joints };
   }
-  const extension = (progress - RECOVERY_FRACTION) / (1 - RECOVERY_FRACTION);
+  const extension = (progress - recoveryFraction) / (1 - recoveryFraction);
   return { ...end, joints: interpolateJoints(GUARD_POSE, end, extension) };
 }

@@ -55,7 +55,7 @@ export function BuilderDetailsFields(): ReactNode {
             />
           )}
         />
-        <Text variant="secondary">Generated workouts with the same focus pick it more often.</Text>
+        <Text variant="secondary">The Generator picks it more often for these.</Text>
       </Section>
     </>
   );

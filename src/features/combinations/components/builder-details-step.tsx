@@ -56,7 +56,7 @@ export function BuilderDetailsStep({
 
   return (
     <StackScreen
-      title="Name it"
+      title="Name and tag"
       accessory={<Text variant="label">{DISCIPLINE_LABELS[discipline]}</Text>}
       footer={
         <PremiumButton

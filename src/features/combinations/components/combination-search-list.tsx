@@ -15,6 +15,7 @@ import {
   type Combination,
   createSearchIndex,
   EMPTY_SEARCH_CRITERIA,
+  orderForLibrary,
   searchCombinations,
   type SearchCriteria,
 } from '../domain';
@@ -41,11 +42,12 @@ export function CombinationSearchList({
   const listRef = useRef<FlatList<Combination>>(null);
   const [criteria, setCriteria] = useState(EMPTY_SEARCH_CRITERIA);
   // Rendering the rows must not delay the next keystroke.
-  const deferredCriteria = useDeferredValue(criteria);
-  const index = useMemo(() => createSearchIndex(combinations), [combinations]);
+  const query = useDeferredValue(criteria.query);
+  const { discipline, movements, isUserOnly } = criteria;
+  const index = useMemo(() => createSearchIndex(orderForLibrary(combinations)), [combinations]);
   const results = useMemo(
-    () => searchCombinations(index, deferredCriteria, stance),
-    [index, deferredCriteria, stance],
+    () => searchCombinations(index, { query, discipline, movements, isUserOnly }, stance),
+    [index, query, discipline, movements, isUserOnly, stance],
   );
 
   function updateCriteria(changes: Partial<SearchCriteria>): void {
@@ -55,7 +57,7 @@ export function CombinationSearchList({
 
   function renderEmptyState(): ReactElement {
     const hasUserCombinations = combinations.some(({ source }) => source === 'user');
-    if (deferredCriteria.isUserOnly && !hasUserCombinations) return userEmptyState;
+    if (isUserOnly && !hasUserCombinations) return userEmptyState;
     return (
       <EmptyState
         pose="roll"
@@ -73,7 +75,7 @@ export function CombinationSearchList({
 
   return (
     <>
-      <SearchField value={criteria.query} onChange={(query) => updateCriteria({ query })} />
+      <SearchField value={criteria.query} onChange={(text) => updateCriteria({ query: text })} />
       <FlatList
         ref={listRef}
         className="-mx-4 -mt-1 flex-1"
@@ -81,7 +83,7 @@ export function CombinationSearchList({
         data={results}
         renderItem={renderItem}
         initialNumToRender={6}
-        windowSize={7}
+        windowSize={5}
         nestedScrollEnabled
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -37,7 +37,12 @@ export function SequenceCard({ editor, highlightedItem }: SequenceCardProps): Re
         onTouchesDown={() => selectItem(item)}
       >
         <View className="min-h-11 justify-center">
-          <StrikeChip label={label} number={number} isActive={item === highlightedItem} />
+          <StrikeChip
+            label={label}
+            number={number}
+            isActive={item === highlightedItem}
+            numberOfLines={1}
+          />
         </View>
       </Sortable.Touchable>
     );

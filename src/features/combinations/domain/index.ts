@@ -29,3 +29,4 @@ export {
   formatDeletionWarning,
   formatIncompatibilityWarning,
 } from './combination-usage';
+export { orderForLibrary } from './library-order';

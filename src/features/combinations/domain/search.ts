@@ -66,6 +66,19 @@ function matchTerms(entry: SearchEntry, terms: readonly SearchTerm[]): MatchQual
   return isContiguous ? 'contiguous' : 'sparse';
 }
 
+/**
+ * Matches the whole query against a name. Names use strike aliases as ordinary words: "Full Turn"
+ * has no pivot. One strike name alone never matches a name, so no result lacks that strike.
+ */
+function createNameMatcher(
+  phrase: string,
+  terms: readonly SearchTerm[],
+): (name: string) => boolean {
+  if (terms.every((term) => term.isStrikeName))
+    return (name) => terms.length > 1 && name === phrase;
+  return (name) => ` ${name}`.includes(` ${phrase}`);
+}
+
 /** Returns the closest matches first, and equal matches in the order of the index. */
 export function searchCombinations(
   index: readonly SearchEntry[],
@@ -73,15 +86,12 @@ export function searchCombinations(
   stance: Stance,
 ): Combination[] {
   const terms = parseSearchTerms(criteria.query, stance);
-  const hasFreeText = terms.some((term) => !term.isStrikeName);
-  const namePhrase = ` ${normalizeSearchText(criteria.query)}`;
+  const matchesName = createNameMatcher(normalizeSearchText(criteria.query), terms);
   const results: Record<MatchQuality, Combination[]> = { exact: [], contiguous: [], sparse: [] };
 
   for (const entry of index) {
     if (!matchesFilters(entry, criteria)) continue;
-    // A name such as "Full Turn" must be found although "turn" alone names a strike.
-    const matchesName = hasFreeText && ` ${entry.normalizedName}`.includes(namePhrase);
-    const quality = matchesName ? 'exact' : matchTerms(entry, terms);
+    const quality = matchesName(entry.normalizedName) ? 'exact' : matchTerms(entry, terms);
     if (quality) results[quality].push(entry.combination);
   }
   return results.exact.concat(results.contiguous, results.sparse);

@@ -8,14 +8,20 @@ interface StrikeChipProps {
   label: string;
   number?: number;
   isActive?: boolean;
+  numberOfLines?: number;
 }
 
-export function StrikeChip({ label, number, isActive = false }: StrikeChipProps): ReactNode {
+export function StrikeChip({
+  label,
+  number,
+  isActive = false,
+  numberOfLines,
+}: StrikeChipProps): ReactNode {
   return (
     <View
       className={`rounded-[10px] px-2.5 py-1.5 ${isActive ? 'bg-accent' : 'bg-control-background'}`}
     >
-      <Text variant="chip" color={isActive ? 'onAccent' : 'text'}>
+      <Text variant="chip" color={isActive ? 'onAccent' : 'text'} numberOfLines={numberOfLines}>
         {number && (
           <Text variant="chip" color={isActive ? 'onAccent' : 'textSecondary'}>
             {number}{' '}
