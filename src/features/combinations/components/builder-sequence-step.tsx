@@ -1,8 +1,8 @@
 import { useCombinationPreview } from '@features/playback';
-import { Button, StackScreen, Text, UnsavedChangesGuard } from '@shared/components';
+import { Button, FieldError, StackScreen, Text, UnsavedChangesGuard } from '@shared/components';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -13,7 +13,10 @@ import { BuilderPreviewOverlay } from './builder-preview-overlay';
 import { SequenceCard } from './sequence-card';
 import { StrikePalette } from './strike-palette';
 
-/** In a shorter window, a sticky sequence of eight long strikes would cover the palette. */
+/**
+ * In a shorter window, a sticky sequence of eight long strikes would cover the palette. There it
+ * scrolls away, and the footer shows its error.
+ */
 const MIN_STICKY_WINDOW_HEIGHT = 660;
 const SEQUENCE_CARD_INDEX = 1;
 
@@ -28,20 +31,13 @@ export function BuilderSequenceStep({ title, onContinue }: BuilderSequenceStepPr
   const discipline = useWatch({ control, name: 'discipline' });
   const { height, fontScale } = useWindowDimensions();
   const isSequenceSticky = height / fontScale >= MIN_STICKY_WINDOW_HEIGHT;
-  const scrollViewRef = useRef<ScrollView>(null);
-
-  function revealSequence(): void {
-    if (!isSequenceSticky) scrollViewRef.current?.scrollTo({ y: 0 });
-  }
-
-  const editor = useSequenceEditor(revealSequence);
+  const editor = useSequenceEditor();
   const strikeCodes = editor.sequence.map(({ code }) => code);
   const { isPlaying, activeIndex, togglePreview } = useCombinationPreview(strikeCodes);
   const calledItem = activeIndex === null ? undefined : editor.sequence[activeIndex];
 
   async function continueIfValid(): Promise<void> {
     if (await trigger('sequence')) onContinue();
-    else revealSequence();
   }
 
   return (
@@ -53,32 +49,37 @@ export function BuilderSequenceStep({ title, onContinue }: BuilderSequenceStepPr
         </Text>
       }
       footer={
-        <View className="flex-row gap-2">
-          <Button
-            label={isPlaying ? 'Stop' : 'Preview'}
-            icon={isPlaying ? Square : Play}
-            variant="secondary"
-            className="min-w-[126px]"
-            disabled={strikeCodes.length === 0}
-            onPress={togglePreview}
-          />
-          <Button label="Name and save" className="flex-1" onPress={() => void continueIfValid()} />
-        </View>
+        <>
+          {!isSequenceSticky && <FieldError message={editor.error} />}
+          <View className="flex-row gap-2">
+            <Button
+              label={isPlaying ? 'Stop' : 'Preview'}
+              icon={isPlaying ? Square : Play}
+              variant="secondary"
+              className="min-w-[126px]"
+              disabled={strikeCodes.length === 0}
+              onPress={togglePreview}
+            />
+            <Button
+              label="Name and save"
+              className="flex-1"
+              onPress={() => void continueIfValid()}
+            />
+          </View>
+        </>
       }
     >
       <View className="-mx-4 flex-1 overflow-hidden border-b border-border">
-        <ScrollView
-          ref={scrollViewRef}
-          stickyHeaderIndices={isSequenceSticky ? [SEQUENCE_CARD_INDEX] : []}
-        >
+        <ScrollView stickyHeaderIndices={isSequenceSticky ? [SEQUENCE_CARD_INDEX] : []}>
           <View className="gap-2 px-4 pb-2">
-            <Text variant="title" role="heading">
+            <Text variant="title" role="heading" className="max-[359px]:text-[40px]">
               {title}
             </Text>
             <BuilderDisciplineField editor={editor} />
           </View>
           <View className="bg-background px-4 pb-2">
             <SequenceCard
+              error={isSequenceSticky ? editor.error : undefined}
               editor={editor}
               highlightedItem={isPlaying ? calledItem : editor.selectedItem}
             />

@@ -25,12 +25,14 @@ export function CombinationSummary({ combination, accessory }: CombinationSummar
         <View className="flex-row items-start gap-2">
           <View className="flex-1">
             <Text variant="strong">{name}</Text>
-            <Text variant="secondary">
-              {joinMetadata(DISCIPLINE_LABELS[discipline], LEVEL_LABELS[level])}
-            </Text>
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text variant="secondary">
+                {joinMetadata(DISCIPLINE_LABELS[discipline], LEVEL_LABELS[level])}
+              </Text>
+              {finishId !== null && <FinishBadge />}
+              {source === 'user' && <Badge label="Mine" />}
+            </View>
           </View>
-          {finishId !== null && <FinishBadge />}
-          {source === 'user' && <Badge label="Mine" />}
           {accessory}
         </View>
         <StrikeChips strikeCodes={strikes} />

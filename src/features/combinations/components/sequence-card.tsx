@@ -16,10 +16,11 @@ const EMPTY_CHIP_CLASS =
 interface SequenceCardProps {
   editor: SequenceEditor;
   highlightedItem: SequenceItem | undefined;
+  error: string | undefined;
 }
 
-export function SequenceCard({ editor, highlightedItem }: SequenceCardProps): ReactNode {
-  const { sequence, selectedItem, error, selectItem, setSequence } = editor;
+export function SequenceCard({ editor, highlightedItem, error }: SequenceCardProps): ReactNode {
+  const { sequence, selectedItem, selectItem, setSequence } = editor;
   const isEmpty = sequence.length === 0;
   const hint = isEmpty ? `Pick ${STRIKE_COUNT_RANGE} strikes below.` : 'Hold a strike to move it.';
 

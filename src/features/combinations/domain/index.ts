@@ -6,12 +6,6 @@ export {
   isCompatible,
 } from './combination';
 export {
-  createSearchIndex,
-  EMPTY_SEARCH_CRITERIA,
-  searchCombinations,
-  type SearchCriteria,
-} from './search';
-export {
   combinationFormSchema,
   type CombinationFormValues,
   createSequenceItem,
@@ -30,3 +24,9 @@ export {
   formatIncompatibilityWarning,
 } from './combination-usage';
 export { orderForLibrary } from './library-order';
+export {
+  createSearchIndex,
+  EMPTY_SEARCH_CRITERIA,
+  searchCombinations,
+  type SearchCriteria,
+} from './search';

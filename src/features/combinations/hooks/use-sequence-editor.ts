@@ -26,7 +26,7 @@ export interface SequenceEditor {
 }
 
 /** Edits the `sequence` field of the surrounding combination form. */
-export function useSequenceEditor(onLimitExceeded: () => void): SequenceEditor {
+export function useSequenceEditor(): SequenceEditor {
   const { control, setError, clearErrors } = useFormContext<CombinationFormValues>();
   const { field, fieldState } = useController({ control, name: 'sequence' });
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
@@ -53,7 +53,6 @@ export function useSequenceEditor(onLimitExceeded: () => void): SequenceEditor {
       insertItem(createSequenceItem(code), sequence.length);
     } else {
       setError('sequence', { message: `${STRIKE_COUNT_MESSAGE}. Remove one to add another.` });
-      onLimitExceeded();
     }
   }
 
