@@ -1,8 +1,11 @@
 import xor from 'lodash/xor';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useCallback, useRef } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { Pill } from './pill';
+import { Pill, RevealPillContext } from './pill';
+
+/** Shows the start of the next pill, so the row still looks scrollable. */
+const REVEAL_MARGIN = 40;
 
 interface PillRowProps {
   /** The accessible name of the group. */
@@ -17,6 +20,13 @@ export function PillRow({
   role = 'group',
   children,
 }: PropsWithChildren<PillRowProps & { role?: 'group' | 'radiogroup' }>): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const revealPill = useCallback(
+    (rightEdge: number) =>
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, rightEdge + REVEAL_MARGIN - width) }),
+    [width],
+  );
   const row = (
     <View
       role={role}
@@ -30,12 +40,13 @@ export function PillRow({
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 shrink-0 grow-0"
     >
-      {row}
+      <RevealPillContext value={revealPill}>{row}</RevealPillContext>
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import { FONT_FAMILIES, useThemeColors } from '@core/theme';
 import WheelPicker from '@quidone/react-native-wheel-picker';
 import { selectionAsync } from 'expo-haptics';
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -18,8 +18,9 @@ interface WheelProps {
 export function Wheel({ label, options, value, onChange }: WheelProps): ReactNode {
   const colors = useThemeColors();
   const selectedIndex = options.findIndex((option) => option.value === value);
-  // Mounting at the first option makes the picker scroll to `value`, without `contentOffset`.
-  const displayedValue = useDeferredValue(value, options[0]?.value);
+  // The wheel mounts at its first option and turns to `value` once it has a size.
+  const [hasLayout, setHasLayout] = useState(false);
+  const [wasTouched, setWasTouched] = useState(false);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const option = options[selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)];
@@ -35,14 +36,16 @@ export function Wheel({ label, options, value, onChange }: WheelProps): ReactNod
       aria-valuetext={options[selectedIndex]?.label}
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
+      onLayout={() => setHasLayout(true)}
+      onTouchStart={() => setWasTouched(true)}
     >
       <WheelPicker
         data={options}
-        value={displayedValue}
+        value={hasLayout ? value : (options[0]?.value ?? value)}
         itemHeight={44}
         visibleItemCount={5}
         enableScrollByTapOnItem
-        onValueChanging={() => void selectionAsync()}
+        onValueChanging={wasTouched ? () => void selectionAsync() : undefined}
         onValueChanged={({ item }) => onChange(item.value)}
         itemTextStyle={{ color: colors.text, fontFamily: FONT_FAMILIES.display, fontSize: 28 }}
         overlayItemStyle={{ backgroundColor: colors.text, opacity: 0.08, borderRadius: 14 }}
