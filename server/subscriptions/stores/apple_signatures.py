@@ -1,7 +1,7 @@
 """Verifies the JWS values that the App Store signs, against Apple's pinned root certificate."""
 
 import base64
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import Any
 
 import jwt
@@ -20,7 +20,7 @@ class InvalidSignatureError(Exception):
 
 
 def parse_timestamp(epoch_ms: float) -> datetime:
-    return datetime.fromtimestamp(epoch_ms / 1000, UTC)
+    return datetime.fromtimestamp(0, UTC) + timedelta(milliseconds=epoch_ms)
 
 
 def verify_chain(encoded_chain: list[str], signed_at: datetime) -> jwt.Key:
@@ -57,5 +57,5 @@ def verify_signed_payload(signed_payload: str) -> dict[str, Any]:
         return jwt.decode(signed_payload, public_key, algorithms=["ES256"])
     except (jwt.PyJWTError, VerificationError, x509.ExtensionNotFound) as error:
         raise InvalidSignatureError("The payload is not signed by the App Store.") from error
-    except (KeyError, OSError, OverflowError, TypeError, ValueError, x509.InvalidVersion) as error:
+    except (KeyError, OverflowError, TypeError, ValueError, x509.InvalidVersion) as error:
         raise InvalidSignatureError("The x5c header or signedDate is malformed.") from error
