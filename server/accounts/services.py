@@ -1,4 +1,5 @@
 from django.contrib.auth.hashers import make_password
+from django.core.management import call_command
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken
 from rest_framework_simplejwt.utils import datetime_from_epoch
@@ -41,3 +42,4 @@ def purge_expired_credentials() -> None:
     now = timezone.now()
     LoginCode.objects.filter(expires_at__lte=now).delete()
     AuthSession.objects.filter(expires_at__lte=now).delete()
+    call_command("clearsessions")

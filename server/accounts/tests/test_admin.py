@@ -1,4 +1,5 @@
 import pytest
+from django.contrib.admin.models import LogEntry
 
 from accounts.models import User
 
@@ -46,3 +47,9 @@ def test_deactivation_revokes_tokens(admin_client, user, user_client):
     )
 
     assert user_client.get("/entitlement").status_code == 401
+
+
+def test_deletion_leaves_no_email_in_admin_history(admin_client, user):
+    admin_client.post(f"/admin/accounts/user/{user.id}/delete/", {"post": "yes"})
+
+    assert LogEntry.objects.get().object_repr == "Deleted account"

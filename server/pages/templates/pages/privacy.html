@@ -40,7 +40,10 @@
     ID or IP address. A count is erased about a day after the last request.
   </dd>
 </dl>
-<p>We email you only the codes you ask for.</p>
+<p>
+  We email you only the codes you ask for. If one can't be delivered, your address may appear in our
+  server logs.
+</p>
 
 <h2>If you subscribe</h2>
 <p>
@@ -60,8 +63,8 @@
   The app reports crashes and errors to Firebase Crashlytics, a Google service, so we can fix them.
   A report has the failing code's location, the app version, your phone's model, system version and
   technical state, and a random installation ID. Crashlytics also counts app launches to work out
-  how often crashes happen. Reports have no workout content or email address, and Google keeps them
-  for 90 days.
+  how often crashes happen. Reports have no workout content or email address, and Google starts
+  erasing them after 90 days.
 </p>
 
 <h2>Who else handles data</h2>
