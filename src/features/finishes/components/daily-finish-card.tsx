@@ -8,11 +8,11 @@ import { useWindowDimensions, View } from 'react-native';
 import { formatFinishMetadata } from '../domain';
 import type { FinishCardProps } from './finish-card';
 
-const FIGURE_WIDTH_RATIO = 0.38;
+const FIGURE_WIDTH_RATIO = 0.37;
 const MAX_FIGURE_SIZE = 180;
 
 export function DailyFinishCard({ finish, onPress }: FinishCardProps): ReactNode {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <PressableCard className="gap-0 border-accent bg-accent p-5 pr-3" onPress={onPress}>
@@ -34,7 +34,7 @@ export function DailyFinishCard({ finish, onPress }: FinishCardProps): ReactNode
         </View>
         <StrikeFigure
           strikeCode={getFinishingStrike(finish.adaptation.strikes)}
-          size={Math.min(width * FIGURE_WIDTH_RATIO, MAX_FIGURE_SIZE)}
+          size={Math.min((width * FIGURE_WIDTH_RATIO) / fontScale, MAX_FIGURE_SIZE)}
           tone="onAccent"
           backgroundColor="accent"
         />

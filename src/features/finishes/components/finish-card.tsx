@@ -1,13 +1,13 @@
-import { LEVEL_LABELS } from '@core/training';
+import { DISCIPLINE_LABELS, LEVEL_LABELS } from '@core/training';
 import { StrikeFigure } from '@features/strikes';
 import { getFinishingStrike } from '@features/workouts/domain';
 import { Badge, PressableCard, Text } from '@shared/components';
-import { formatCount } from '@shared/format';
+import { formatCount, joinMetadata } from '@shared/format';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type Finish, formatFinishMetadata } from '../domain';
+import type { Finish } from '../domain';
 import { useFinishUsages } from '../hooks/use-finish-usages';
 
 export interface FinishCardProps {
@@ -22,7 +22,9 @@ export function FinishCard({ finish, onPress }: FinishCardProps): ReactNode {
   return (
     <PressableCard className="flex-row items-center gap-2 pr-3" onPress={onPress}>
       <View className="flex-1 gap-1">
-        <Text variant="label">{formatFinishMetadata(finish)}</Text>
+        <Text variant="label">
+          {joinMetadata(DISCIPLINE_LABELS[finish.discipline], String(finish.year))}
+        </Text>
         <Text variant="heading">{finish.title}</Text>
         <Text variant="secondary">{finish.matchup}</Text>
         <View className="flex-row flex-wrap gap-1.5 pt-1.5">

@@ -19,7 +19,7 @@ export function AddToWorkoutResult({ addition, options }: AddToWorkoutResultProp
   const title = previousWorkout ? 'Added to your workout' : 'Saved to My Workouts';
   const rounds = formatRoundList(roundIndexes);
   const message = options.combination.finishId
-    ? `You’ll hear it first in ${rounds}.`
+    ? `It’s the first callout in ${rounds}.`
     : `It’s now in ${rounds}.`;
   useAnnouncement(`${title}. ${message}`);
 

@@ -50,6 +50,11 @@ export function AddToWorkoutSheet({
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [addition]);
 
+  function changeSelection(nextSelection: AdditionSelection): void {
+    if (addMutation.isError) addMutation.reset();
+    setSelection(nextSelection);
+  }
+
   function submitSelection(): void {
     undoMutation.reset();
     addMutation.mutate(selection);
@@ -103,7 +108,7 @@ export function AddToWorkoutSheet({
             options={options}
             selection={selection}
             isUndone={undoMutation.isSuccess}
-            onChange={setSelection}
+            onChange={changeSelection}
             onScrollRequest={(y) => scrollRef.current?.scrollTo({ y })}
           />
         )}
