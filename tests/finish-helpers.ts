@@ -1,14 +1,7 @@
-import { listWorkouts, upsertWorkouts } from '@features/workouts';
-import type { Workout } from '@features/workouts/domain';
+import { listWorkouts } from '@features/workouts';
 
-import { createTestServices, type TestServices } from './create-test-services';
+import type { TestServices } from './create-test-services';
 import { pressControl, renderRoute } from './render-app';
-
-export async function createPremiumServices(...workouts: Workout[]) {
-  const services = await createTestServices({ isPremium: true });
-  await upsertWorkouts(services.database, workouts);
-  return services;
-}
 
 export async function openImportSheet(services: TestServices, finishId: string) {
   await renderRoute(services, 'FinishDetail', { finishId });

@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import { createTestServices } from '@tests/create-test-services';
 import { buildWorkout } from '@tests/factories';
-import { createPremiumServices } from '@tests/finish-helpers';
 import { advanceTime, pressControl, renderRoute } from '@tests/render-app';
+import { createServicesWithWorkouts } from '@tests/workout-helpers';
 import { openURL } from 'expo-linking';
 
 import { findFinish, listFinishes } from '../domain';
@@ -36,7 +36,7 @@ describe('the Finishes tab', () => {
 
   it('counts the workouts that include a finish', async () => {
     const finish = listFinishes(null, Date.now())[1]!;
-    const services = await createPremiumServices(buildWorkout([[finish.adaptation.id]]));
+    const services = await createServicesWithWorkouts([buildWorkout([[finish.adaptation.id]])]);
 
     await renderRoute(services, 'Tabs', { screen: 'Finishes' });
 
@@ -80,10 +80,10 @@ describe('a finish study', () => {
 
   it('lists the workouts and rounds that include the adaptation', async () => {
     const { id } = FINISH.adaptation;
-    const services = await createPremiumServices(
+    const services = await createServicesWithWorkouts([
       buildWorkout([[id], [], [id]], { name: 'Bag Work' }),
       buildWorkout([['boxing-one-two']], { id: 'other', name: 'Hands Only' }),
-    );
+    ]);
 
     await renderRoute(services, 'FinishDetail', { finishId: FINISH.id });
 

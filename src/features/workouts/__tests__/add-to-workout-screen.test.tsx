@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@tests/create-test-services';
 import { buildWorkout } from '@tests/factories';
-import { addToRound, createPremiumServices, listSavedRounds } from '@tests/finish-helpers';
+import { addToRound, listSavedRounds } from '@tests/finish-helpers';
 import { pressControl, renderRoute } from '@tests/render-app';
+import { createServicesWithWorkouts } from '@tests/workout-helpers';
 import times from 'lodash/times';
 
 import type { Workout } from '../domain';
@@ -11,7 +12,9 @@ const ADDED_ID = 'boxing-one-two-three';
 const EXISTING_ID = 'boxing-one-two';
 
 async function openSheet(combinationIdsByRound: string[][], overrides?: Partial<Workout>) {
-  const services = await createPremiumServices(buildWorkout(combinationIdsByRound, overrides));
+  const services = await createServicesWithWorkouts([
+    buildWorkout(combinationIdsByRound, overrides),
+  ]);
   await renderRoute(services, 'AddToWorkout', { combinationId: ADDED_ID });
   return services;
 }
@@ -108,7 +111,9 @@ it('writes nothing for a guest, and returns from the Paywall to the sheet', asyn
 });
 
 it('says so when the combination has been deleted', async () => {
-  await renderRoute(await createPremiumServices(), 'AddToWorkout', { combinationId: 'deleted' });
+  await renderRoute(await createServicesWithWorkouts([]), 'AddToWorkout', {
+    combinationId: 'deleted',
+  });
 
   expect(screen.getByText('This combination has been deleted.')).toBeOnTheScreen();
 });
