@@ -1,9 +1,10 @@
+import { createApiClient, readResponse } from '@core/api/api-client';
 import { expect, type Page } from '@playwright/test';
 
-import { readLoginCode } from './api-server';
+import { API_URL, readLoginCode } from './api-server';
 import { expectHeading, getButton, openTab, pressButton } from './app';
 
-export const SIGN_IN_ROW_NAME = /^Sign in Optional/;
+export const SIGN_IN_ROW_NAME = /^Sign in Take Premium/;
 
 export async function openSignIn(page: Page) {
   await openTab(page, 'Me');
@@ -22,7 +23,7 @@ export async function enterCode(page: Page, code: string) {
 /** Submits `email` on the sign-in screen, and returns the code that the server mails. */
 export async function requestCode(page: Page, email: string) {
   await submitEmail(page, email);
-  await expectHeading(page, 'Check your email');
+  await expectHeading(page, 'Enter code');
   return readLoginCode(email);
 }
 
@@ -42,4 +43,11 @@ export async function signOut(page: Page) {
   await pressButton(page, 'Sign out');
   await pressButton(page, 'Sign out of this phone');
   await expect(getButton(page, SIGN_IN_ROW_NAME)).toBeVisible();
+}
+
+/** Reaches the server's limit of three codes a minute for `email`. */
+export async function exhaustCodeRequests(email: string) {
+  for (let requestIndex = 0; requestIndex < 3; requestIndex++) {
+    await readResponse(createApiClient(API_URL).POST('/auth/request-code', { body: { email } }));
+  }
 }

@@ -44,7 +44,7 @@ export function AccountSection(): ReactNode {
           <ListRow
             icon={LogIn}
             title="Sign in"
-            subtitle="Optional. Restores Premium on a new phone."
+            subtitle="Take Premium to a new phone"
             onPress={openSignIn}
           />
         </RowGroup>

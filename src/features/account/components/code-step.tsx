@@ -1,7 +1,6 @@
 import { ApiError } from '@core/api';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { Button, Notice, StackScreen, Text } from '@shared/components';
-import { formatDuration } from '@shared/format';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
@@ -11,6 +10,7 @@ import { useVerifyCode } from '../hooks/use-account-mutations';
 import { useCodeRequest } from '../hooks/use-code-request';
 import { AccountErrorNotice } from './account-error-notice';
 import { CodeField } from './code-field';
+import { CooldownText } from './cooldown-text';
 
 /** The server invalidates a code after this many wrong attempts, without saying so. */
 const MAXIMUM_ATTEMPT_COUNT = 3;
@@ -74,7 +74,8 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
 
   return (
     <StackScreen
-      title="Check your email"
+      title="Enter code"
+      gradientColor="accent"
       footer={
         <Button
           label="Verify code"
@@ -84,7 +85,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
       }
     >
       <Text color="textSecondary" className="-mt-2">
-        We sent a code to <Text variant="strong">{email}</Text>. It works for 10 minutes.
+        We sent it to <Text variant="strong">{email}</Text>
       </Text>
       <CodeField
         ref={inputRef}
@@ -98,15 +99,20 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
         <Notice tone="success" title="New code sent" message="Only the newest code works." />
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label={cooldownSec > 0 ? `Resend in ${formatDuration(cooldownSec)}` : 'Resend code'}
-          variant="outline"
-          size="small"
-          className="grow basis-32"
-          disabled={cooldownSec > 0 || verification.isPending}
-          isBusy={codeRequest.isPending}
-          onPress={resendCode}
-        />
+        <View className="grow basis-32 justify-center">
+          {cooldownSec > 0 ? (
+            <CooldownText actionLabel="Resend" remainingSec={cooldownSec} />
+          ) : (
+            <Button
+              label="Resend code"
+              variant="outline"
+              size="small"
+              disabled={verification.isPending}
+              isBusy={codeRequest.isPending}
+              onPress={resendCode}
+            />
+          )}
+        </View>
         <Button
           label="Change email"
           variant="outline"
@@ -116,7 +122,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
         />
       </View>
       <Text variant="secondary" className="text-center">
-        Nothing yet? Look in your spam folder.
+        A code works for 10 minutes. If it hasn’t arrived, look in your spam folder.
       </Text>
     </StackScreen>
   );

@@ -1,6 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { Button, ListRow, RowGroup, StackScreen, TextField } from '@shared/components';
-import { formatDuration } from '@shared/format';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { Keyboard } from 'react-native';
 import { emailFormSchema } from '../domain';
 import { useCodeRequest } from '../hooks/use-code-request';
 import { AccountErrorNotice } from './account-error-notice';
+import { CooldownText } from './cooldown-text';
 import { LegalLinks } from './legal-links';
 
 interface EmailStepProps {
@@ -46,13 +46,17 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
     <StackScreen
       title="Sign in"
       subtitle="We’ll email you a code. If you’re new, that creates your account."
+      gradientColor="accent"
       footer={
-        <Button
-          label={isRateLimited ? `Try again in ${formatDuration(cooldownSec)}` : 'Send code'}
-          disabled={isRateLimited}
-          isBusy={codeRequest.isPending}
-          onPress={() => void submitEmail()}
-        />
+        <>
+          {isRateLimited && <CooldownText actionLabel="Try again" remainingSec={cooldownSec} />}
+          <Button
+            label="Send code"
+            disabled={isRateLimited}
+            isBusy={codeRequest.isPending}
+            onPress={() => void submitEmail()}
+          />
+        </>
       }
     >
       <TextField
