@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice, type NoticeProps } from './notice';
 
 const TOAST_DURATION_MS = 4000;
+const TOAST_SHADOW = { boxShadow: '0 8px 28px rgba(0, 0, 0, 0.4)' };
 
 export const SAVE_FAILED_NOTICE: NoticeProps = {
   tone: 'error',
@@ -40,7 +41,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
       {notice && (
         <View className="absolute inset-x-4" style={{ top: insets.top + 8, pointerEvents: 'none' }}>
           <Animated.View entering={FadeInUp.duration(200)}>
-            <Notice {...notice} />
+            <View className="rounded-[26px] border-2 border-text-secondary" style={TOAST_SHADOW}>
+              <Notice {...notice} />
+            </View>
           </Animated.View>
         </View>
       )}
