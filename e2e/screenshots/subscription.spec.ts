@@ -45,7 +45,7 @@ test('Paywall outcomes', async ({ page }) => {
 
   for (const [outcome, text] of [
     ['cancel', 'Purchase cancelled'],
-    ['failure', 'The purchase didn’t go through'],
+    ['failure', 'Purchase failed'],
     ['pending', 'Purchase pending'],
   ] as const) {
     await setBillingState(page, { outcome });
@@ -85,11 +85,15 @@ test('subscription status on Me', async ({ page }) => {
 
   await restartOffline(page, 8);
   await openTab(page, 'Me');
-  await pressButton(page, 'Restore purchases');
   await captureSection(page, 'subscription-unconfirmed');
 
   await pressButton(page, 'Check now');
   await captureWithText(page, 'paywall-unconfirmed', 'Go online to confirm Premium');
+
+  await pressButton(page, 'Close');
+  await setBillingState(page, { latencyMs: STALLED_LATENCY_MS });
+  await pressButton(page, 'Restore purchases');
+  await captureSection(page, 'subscription-restoring');
 });
 
 test('recovery from a render error', async ({ page }) => {

@@ -23,7 +23,7 @@ const PURCHASE_NOTICES = {
   cancelled: { title: 'Purchase cancelled', message: 'You haven’t been charged.' },
   failed: {
     tone: 'error',
-    title: 'The purchase didn’t go through',
+    title: 'Purchase failed',
     message: 'Check your connection and payment method, then try again.',
   },
 } satisfies Record<string, NoticeProps | null>;
@@ -63,12 +63,15 @@ export function getStoreUnreachableNotice({ kind }: PremiumStatus): NoticeProps 
   return { tone: 'warning', icon: WifiOff, ...text };
 }
 
-export function getPurchaseNotice({ data, isError }: PurchaseMutation): NoticeProps | null {
-  if (isError) return PURCHASE_NOTICES.failed;
+export function getPurchaseNotice({ data, error }: PurchaseMutation): NoticeProps | null {
+  if (error) return PURCHASE_NOTICES.failed;
   return data ? PURCHASE_NOTICES[data] : null;
 }
 
-export function getRestoreNotice({ data, isError }: RestoreMutation): NoticeProps | null {
-  if (isError) return RESTORE_NOTICES.failed;
+export function getRestoreNotice({
+  data,
+  error,
+}: Pick<RestoreMutation, 'data' | 'error'>): NoticeProps | null {
+  if (error) return RESTORE_NOTICES.failed;
   return data ? RESTORE_NOTICES[data] : null;
 }

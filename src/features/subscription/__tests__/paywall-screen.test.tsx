@@ -38,7 +38,7 @@ describe('before a purchase', () => {
   it('selects the best value and shows its saving and trial', async () => {
     await openPaywall();
 
-    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Save 50%.*7 days free/);
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/7 days free.*Save 50%/);
   });
 
   it('shows the terms of the plan that the athlete selects', async () => {
@@ -105,7 +105,7 @@ describe('purchase', () => {
 
   it.each([
     ['cancel', 'Purchase cancelled'],
-    ['failure', 'The purchase didn’t go through'],
+    ['failure', 'Purchase failed'],
   ] as const)('allows another attempt after outcome %s', async (outcome, expectedText) => {
     await openPaywall({ outcome });
 

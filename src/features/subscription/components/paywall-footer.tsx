@@ -4,10 +4,14 @@ import { useAccount } from '@features/account';
 import { Button, Notice, Text } from '@shared/components';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { getPurchaseNotice, getRestoreNotice, getStoreUnreachableNotice } from '../billing-notices';
 import { usePremiumStatus } from '../hooks/use-premium-status';
 import type { PurchaseMutation, RestoreMutation } from '../hooks/use-store-mutations';
+
+/** At a large text size, a taller notice would push the button off a small screen. */
+const MAX_NOTICE_HEIGHT_RATIO = 0.3;
 
 interface PaywallFooterProps {
   /** `undefined` until the plans have loaded. */
@@ -23,21 +27,24 @@ function FooterNotice({ isStoreUnreachable, purchase, restore }: PaywallFooterPr
   const navigation = useAppNavigation();
   const status = usePremiumStatus();
   const isSignedOut = useAccount().data === null;
+  const maxHeight = useWindowDimensions().height * MAX_NOTICE_HEIGHT_RATIO;
   const storeNotice = isStoreUnreachable ? getStoreUnreachableNotice(status) : null;
   const notice = getPurchaseNotice(purchase) ?? getRestoreNotice(restore) ?? storeNotice;
   if (!notice) return null;
 
   return (
-    <Notice {...notice}>
-      {restore.data === 'nothingToRestore' && isSignedOut && (
-        <Button
-          label="Changed phones? Sign in"
-          variant="secondary"
-          size="small"
-          onPress={() => navigation.replace('SignIn')}
-        />
-      )}
-    </Notice>
+    <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+      <Notice {...notice}>
+        {restore.data === 'nothingToRestore' && isSignedOut && (
+          <Button
+            label="Changed phones? Sign in"
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.replace('SignIn')}
+          />
+        )}
+      </Notice>
+    </ScrollView>
   );
 }
 

@@ -1,5 +1,5 @@
 import { formatBillingInterval, type Plan } from '@core/billing';
-import { Badge, Card, Icon, PressableCard, Text } from '@shared/components';
+import { Card, Icon, PressableCard, Text } from '@shared/components';
 import range from 'lodash/range';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -61,12 +61,7 @@ export function PlanPicker({
               size={24}
             />
             <View className="flex-1">
-              <View className="flex-row flex-wrap items-center gap-x-2">
-                <Text variant="heading">{getPlanName(plan.period)}</Text>
-                {savingsPercent > 0 && (
-                  <Badge label={`Save ${savingsPercent}%`} color="phaseRest" />
-                )}
-              </View>
+              <Text variant="heading">{getPlanName(plan.period)}</Text>
               <Text variant="secondary">{getPlanCaption(plan)}</Text>
             </View>
             <View className="max-w-[50%] items-end">
@@ -75,6 +70,13 @@ export function PlanPicker({
               </Text>
               <Text variant="secondary">per {formatBillingInterval(plan.period)}</Text>
             </View>
+            {savingsPercent > 0 && (
+              <View className="absolute -top-3 right-4 rounded-full bg-accent px-2.5 py-0.5">
+                <Text variant="label" color="onAccent" maxFontSizeMultiplier={1.2}>
+                  Save {savingsPercent}%
+                </Text>
+              </View>
+            )}
           </PressableCard>
         );
       })}

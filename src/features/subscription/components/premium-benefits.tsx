@@ -10,10 +10,10 @@ import { View } from 'react-native';
 
 const BENEFITS = [
   { icon: Timer, headline: 'Every workout', detail: 'at all three levels' },
-  { icon: Shuffle, headline: 'Fresh rounds', detail: 'generated for your focus' },
-  { icon: Zap, headline: 'Real fight finishes', detail: 'drilled in your rounds' },
-  { icon: Layers, headline: 'Your own', detail: 'workouts and combinations' },
-  { icon: Flag, headline: 'A nine-session camp', detail: 'in each discipline' },
+  { icon: Shuffle, headline: 'Generated rounds', detail: 'for your focus' },
+  { icon: Zap, headline: 'Real fight finishes', detail: 'to train' },
+  { icon: Layers, headline: 'Your own', detail: 'workouts and combos' },
+  { icon: Flag, headline: 'Training camps', detail: 'of nine sessions' },
 ];
 
 export function PremiumBenefits({ isUnlocked = false }: { isUnlocked?: boolean }): ReactNode {

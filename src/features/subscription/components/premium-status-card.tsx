@@ -11,13 +11,13 @@ import { usePremiumStatus } from '../hooks/use-premium-status';
 
 const STATUS_TEXT = {
   active: { title: 'Premium', actionLabel: null },
-  unconfirmed: { title: 'Premium on pause', actionLabel: 'Check now' },
+  unconfirmed: { title: 'Confirm Premium', actionLabel: 'Check now' },
   inactive: { title: 'Free plan', actionLabel: 'Get Premium' },
 };
 
 function describeStatus(status: PremiumStatus): string {
   if (status.kind === 'inactive') return 'Unlock every workout, the generator and the camp.';
-  if (status.kind === 'unconfirmed') return 'Go online once to confirm your subscription.';
+  if (status.kind === 'unconfirmed') return 'Go online once to check your subscription.';
   if (status.source === 'account') {
     return 'From your account. Manage it in the store where you subscribed.';
   }

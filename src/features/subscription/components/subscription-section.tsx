@@ -6,7 +6,7 @@ import { openURL } from 'expo-linking';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { getRestoreNotice } from '../billing-notices';
@@ -18,15 +18,19 @@ export function SubscriptionSection(): ReactNode {
   const colors = useThemeColors();
   const showToast = useShowToast();
   const restore = useRestore();
-  const restoreNotice = getRestoreNotice(restore);
   const openManagePage = useMutation({
     mutationFn: () => openURL(billing.manageSubscriptionUrl),
     meta: { errorCategory: 'billing' },
   });
 
-  useEffect(() => {
-    if (restoreNotice) showToast(restoreNotice);
-  }, [restoreNotice, showToast]);
+  function restorePurchases(): void {
+    restore.mutate(undefined, {
+      onSettled: (data, error) => {
+        const notice = getRestoreNotice({ data, error });
+        if (notice) showToast(notice);
+      },
+    });
+  }
 
   return (
     <Section label="Subscription">
@@ -50,7 +54,7 @@ export function SubscriptionSection(): ReactNode {
             accessory={<ActivityIndicator aria-hidden color={colors.textSecondary} />}
           />
         ) : (
-          <ListRow icon={RotateCcw} title="Restore purchases" onPress={() => restore.mutate()} />
+          <ListRow icon={RotateCcw} title="Restore purchases" onPress={restorePurchases} />
         )}
       </RowGroup>
     </Section>

@@ -13,6 +13,7 @@ export interface CachedEntitlement extends Entitlement {
 }
 
 export type PremiumStatus =
+  /** `expiresAt` is `null` when it is unknown or has passed. */
   | { kind: 'active'; source: EntitlementSource; expiresAt: number | null }
   /** The last answer was Premium, but it is no longer valid and needs a new check. */
   | { kind: 'unconfirmed' }
@@ -23,7 +24,7 @@ function isCacheValid({ lastCheckedAt }: CachedEntitlement, nowMs: number): bool
   return ageMs >= -MAX_CLOCK_ROLLBACK_MS && ageMs <= CACHE_LIFETIME_MS;
 }
 
-/** Ignores `expiresAt`, because a subscription may have renewed while the phone was offline. */
+/** An answer holds past `expiresAt`, because the subscription may have renewed since the check. */
 export function getPremiumStatus(entitlements: CachedEntitlement[], nowMs: number): PremiumStatus {
   const premiumEntitlements = entitlements.filter(({ premium }) => premium);
   if (premiumEntitlements.length === 0) return { kind: 'inactive' };
@@ -31,5 +32,7 @@ export function getPremiumStatus(entitlements: CachedEntitlement[], nowMs: numbe
   const valid = premiumEntitlements.filter((entitlement) => isCacheValid(entitlement, nowMs));
   const active = valid.find(({ source }) => source === 'store') ?? valid[0];
   if (!active) return { kind: 'unconfirmed' };
-  return { kind: 'active', source: active.source, expiresAt: active.expiresAt };
+
+  const { source, expiresAt } = active;
+  return { kind: 'active', source, expiresAt: expiresAt && expiresAt > nowMs ? expiresAt : null };
 }

@@ -83,7 +83,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
     <Screen gradientColor="accent" header={header} footer={footer}>
       <PaywallHero />
       <PremiumBenefits />
-      <View className="pt-2">
+      <View className="pt-3">
         {plansQuery.isPending && <PlanPickerSkeleton />}
         {plans && (
           <PlanPicker
