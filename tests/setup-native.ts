@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './mock-auto-scroll';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setUpTests } from 'react-native-reanimated';
