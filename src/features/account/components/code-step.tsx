@@ -75,7 +75,6 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
   return (
     <StackScreen
       title="Enter code"
-      gradientColor="accent"
       footer={
         <Button
           label="Verify code"

@@ -46,7 +46,6 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
     <StackScreen
       title="Sign in"
       subtitle="We’ll email you a code. If you’re new, that creates your account."
-      gradientColor="accent"
       footer={
         <>
           {isRateLimited && <CooldownText actionLabel="Try again" remainingSec={cooldownSec} />}
@@ -62,7 +61,6 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
       <TextField
         ref={inputRef}
         label="Email"
-        placeholder="name@example.com"
         value={typedEmail}
         error={fieldState.error?.message}
         inputMode="email"
