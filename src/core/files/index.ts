@@ -4,7 +4,7 @@ export interface FileLocation {
   name: string;
 }
 
-export interface FileWriter {
+interface FileWriter {
   append: (bytes: Uint8Array) => void;
   /** Closes the file and returns its URI. */
   close: () => string;

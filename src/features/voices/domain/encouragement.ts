@@ -2,7 +2,7 @@ import type { Discipline } from '@core/training';
 
 import encouragementJson from '../content/encouragement.json';
 
-export interface EncouragementLine {
+interface EncouragementLine {
   clipId: string;
   text: string;
   disciplines: Discipline[];

@@ -5,7 +5,7 @@ export {
   SAMPLE_CLIP_ID,
   SIGNAL_CLIP_IDS,
 } from './clip-ids';
-export { ENCOURAGEMENT_LINES, type EncouragementLine } from './encouragement';
+export { ENCOURAGEMENT_LINES } from './encouragement';
 export { VOICE_CREDIT } from './voice-credit';
 export {
   getClip,
