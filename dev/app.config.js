@@ -1,1 +1,7 @@
-module.exports = require('../app.json');
+const { expo } = require('../app.json');
+
+module.exports = {
+  ...expo,
+  icon: '../assets/images/icon.png',
+  web: { favicon: '../assets/images/favicon.png' },
+};

@@ -90,6 +90,7 @@ export function Sheet({
       ref={sheetRef}
       detents={isScrollable ? TALL_DETENTS : CONTENT_HEIGHT_DETENTS}
       scrollable={isScrollable}
+      style={isScrollable && { height: '100%' }}
       insetAdjustment="never"
       cornerRadius={28}
       backgroundColor={colors.card}

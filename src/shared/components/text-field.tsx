@@ -9,7 +9,7 @@ import {
 import { Section } from './section';
 
 const getInputClass = tva({
-  base: 'min-h-[52px] rounded-2xl border border-transparent bg-control-background px-4 font-body text-[16px] text-text outline-0 placeholder:text-text-secondary',
+  base: 'min-h-[52px] rounded-2xl border border-transparent bg-control-background px-4 font-body text-[16px] outline-0',
   variants: { isInvalid: { true: 'border-error', false: 'focus:border-text-secondary' } },
 });
 
@@ -32,6 +32,8 @@ export function TextInput({
     <NativeTextInput
       aria-label={label}
       className={getInputClass({ isInvalid, class: className })}
+      style={{ color: colors.text }}
+      placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       maxFontSizeMultiplier={2}
       {...props}
