@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 type StatusListener = (status: Partial<AudioStatus>) => void;
 
-export class FakeAudioPlayer {
+class FakeAudioPlayer {
   playing = false;
   isBuffering = false;
   muted = false;

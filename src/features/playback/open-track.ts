@@ -8,6 +8,11 @@ import { getTrackByteCount, renderTrack, type Timeline } from './domain';
 /** One name is enough, because only one track is open at a time. */
 const TRACK_FILE: FileLocation = { directory: 'cache', name: 'track.wav' };
 
+/** A shorter render awaits no timer, so it ends even if Android stops timers after Start. */
+const YIELD_INTERVAL_MS = 100;
+
+type TrackServices = Pick<AppServices, 'clock' | 'createAudioPlayer' | 'fileStore'>;
+
 export class StorageFullError extends Error {}
 
 interface OpenTrackOptions {
@@ -28,7 +33,7 @@ function throwIfAborted(signal: AbortSignal): void {
 }
 
 async function writeTrackFile(
-  fileStore: FileStore,
+  { clock, fileStore }: TrackServices,
   { timeline, voicePack, signal }: OpenTrackOptions,
 ): Promise<string> {
   const byteCount = getTrackByteCount(timeline);
@@ -36,11 +41,14 @@ async function writeTrackFile(
     throw new StorageFullError(`The track needs ${byteCount} bytes of free storage`);
   }
   const writer = fileStore.createFile(TRACK_FILE);
+  let lastYieldMs = clock.getMonotonicMs();
   try {
     await renderTrack(timeline, voicePack, {
       append: writer.append,
       async yieldThread() {
+        if (clock.getMonotonicMs() - lastYieldMs < YIELD_INTERVAL_MS) return;
         await new Promise((resolve) => setTimeout(resolve, 0));
+        lastYieldMs = clock.getMonotonicMs();
         throwIfAborted(signal);
       },
     });
@@ -53,17 +61,19 @@ async function writeTrackFile(
 
 /** Renders the track to a file and returns its player, which is valid until `signal` aborts. */
 export async function openTrack(
-  { fileStore, createAudioPlayer }: Pick<AppServices, 'fileStore' | 'createAudioPlayer'>,
+  services: TrackServices,
   options: OpenTrackOptions,
 ): Promise<AudioPlayer> {
   const { signal, onEvent } = options;
   let player: AudioPlayer | null = null;
   signal.addEventListener('abort', () => {
     player?.release();
-    deleteTrackFile(fileStore);
+    deleteTrackFile(services.fileStore);
   });
 
-  player = await createAudioPlayer(await writeTrackFile(fileStore, options), onEvent);
+  const uri = await writeTrackFile(services, options);
+  throwIfAborted(signal);
+  player = await services.createAudioPlayer(uri, onEvent);
   if (signal.aborted) player.release();
   throwIfAborted(signal);
   return player;

@@ -248,6 +248,20 @@ describe('teardown', () => {
     expect(second.player.isAudible).toBe(true);
   });
 
+  it('stops writing when paused during a slow render', async () => {
+    const { playback, fileStore } = createTestPlayback();
+    const writer = { append: jest.fn(() => stallJs(10)), close: jest.fn() };
+    jest.spyOn(fileStore, 'createFile').mockReturnValue(writer);
+    playback.play();
+    writer.append.mockClear();
+
+    playback.pause();
+    await advanceTime(1000);
+
+    expect(writer.append).not.toHaveBeenCalled();
+    expect(writer.close).toHaveBeenCalledTimes(1);
+  });
+
   it('creates no player when paused during the render', async () => {
     const { playback } = createTestPlayback();
 

@@ -35,7 +35,9 @@ export function scheduleEncouragement(
   for (const round of rounds) {
     nextAllowedMs = Math.max(nextAllowedMs, round.startMs + MIN_ROUND_OFFSET_MS);
     for (const gap of round.gaps) {
-      const startMs = Math.max(gap.startMs + SILENCE_MARGIN_MS, nextAllowedMs);
+      // A line starts early in its gap: the end of one would fit only the shortest lines.
+      const startMs = gap.startMs + SILENCE_MARGIN_MS;
+      if (startMs < nextAllowedMs) continue;
       const availableMs = gap.endMs - SILENCE_MARGIN_MS - startMs;
       const clipId = clipIdsByLastUse.find(
         (candidateId) => getClip(voicePack, candidateId).durationMs <= availableMs,

@@ -12,6 +12,7 @@ import {
   seekSession,
   startSession,
 } from '@tests/session-helpers';
+import { useKeepAwake } from 'expo-keep-awake';
 import { BackHandler } from 'react-native';
 
 import {
@@ -19,6 +20,8 @@ import {
   FINISH_COMBINATION,
   PLAIN_COMBINATION,
 } from './session-test-support';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 /** Starts three 60 s rounds: work at 10 s, 100 s and 190 s, and rest at 70 s and 160 s. */
 async function openSession(services?: TestServices, workoutId = 'test-workout') {
@@ -63,6 +66,14 @@ describe('a round', () => {
     expect(screen.getByText('Finish')).toBeOnTheScreen();
     await seekSession(103);
     expect(screen.getByText('Finish')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake', async () => {
+    jest.mocked(useKeepAwake).mockClear();
+
+    await openSession();
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('skips rest to the three-second countdown', async () => {

@@ -16,7 +16,7 @@ const COLUMN_GAP = 12;
 const FINISH_BADGE_WIDTH = 70;
 const MIN_THUMBNAIL_SIZE = 44;
 /** The dimensions of `StrikeChips`, at the default text size. */
-const CHIP = { characterWidth: 7.4, lineHeight: 18, height: 30, paddingX: 10, gap: 6 };
+const CHIP = { characterWidth: 7.1, lineHeight: 18, height: 30, paddingX: 10, gap: 6 };
 
 interface NextRoundRowProps {
   combination: SessionCombination;
@@ -24,7 +24,7 @@ interface NextRoundRowProps {
   height: number;
 }
 
-/** A row of fixed height. A combination whose chips would exceed it is shown as text. */
+/** A combination whose chips would exceed `height` is shown as text. */
 export function NextRoundRow({
   combination: { strikes, finishId },
   calloutStyle,
@@ -43,7 +43,7 @@ export function NextRoundRow({
   const textLineCount = Math.max(1, Math.floor(height / (CHIP.lineHeight * fontScale)));
 
   return (
-    <View className="flex-row items-center" style={{ height, gap: COLUMN_GAP }}>
+    <View className="flex-row items-center" style={{ minHeight: height, gap: COLUMN_GAP }}>
       {hasThumbnail && (
         <View className="rounded-2xl bg-control-background p-1">
           <StrikeFigure
