@@ -108,6 +108,6 @@ test('a deleted workout', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Start Starter Workout' })).toBeVisible();
   await executeSql(page, 'DELETE FROM workouts');
   await pressButton(page, 'Start Starter Workout');
-  await expectHeading(page, 'Workout not found');
+  await expectHeading(page, 'This workout is gone');
   await captureState(page, 'pre-session-deleted');
 });

@@ -5,8 +5,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices, type TestServices } from '@tests/create-test-services';
 import { fakeDevice, getFakePlayer } from '@tests/expo-audio-fake';
 import { buildWorkout } from '@tests/factories';
-import { advanceTime, enterText, pressControl, renderRoute } from '@tests/render-app';
+import { advanceTime, pressControl, renderRoute } from '@tests/render-app';
 import { completeSession, startSession } from '@tests/session-helpers';
+import { submitTiming } from '@tests/workout-helpers';
 
 import { listCheckpoints } from '../checkpoint-repository';
 import {
@@ -74,7 +75,7 @@ describe('who can start', () => {
   it('says that a deleted workout is gone', async () => {
     await openPreSession(await createTestServices(), 'deleted');
 
-    expect(screen.getByRole('heading', { name: 'Workout not found' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'This workout is gone' })).toBeOnTheScreen();
   });
 
   it('starts one session on a double tap', async () => {
@@ -105,9 +106,7 @@ describe('options', () => {
     const services = await createServicesWithWorkout();
     await openPreSession(services);
 
-    await pressControl('Work: 1:00');
-    await enterText('Work value', '90');
-    await pressControl('Done');
+    await submitTiming('Work', '90');
     await pressControl('Fast', 'radio');
     await pressControl(/^Encouragement/, 'switch');
     await startSession();

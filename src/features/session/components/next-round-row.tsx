@@ -13,8 +13,9 @@ import type { SessionCombination } from '../domain/session-snapshot';
 /** The screen margins, and the card's padding and border. */
 const RESERVED_WIDTH = 66;
 const COLUMN_GAP = 12;
-const FINISH_BADGE_WIDTH = 70;
-const MIN_THUMBNAIL_SIZE = 44;
+const FINISH_BADGE = { width: 70, height: 24 };
+const THUMBNAIL_PADDING = 4;
+const MIN_FIGURE_SIZE = 36;
 /** The dimensions of `StrikeChips`, at the default text size. */
 const CHIP = { characterWidth: 7.1, lineHeight: 18, height: 30, paddingX: 10, gap: 6 };
 
@@ -31,9 +32,13 @@ export function NextRoundRow({
   height,
 }: NextRoundRowProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const hasThumbnail = height >= MIN_THUMBNAIL_SIZE;
+  const heightAboveBadge = height - FINISH_BADGE.height * fontScale;
+  const isBadgeInThumbnail = finishId !== null && heightAboveBadge >= MIN_FIGURE_SIZE;
+  const isBadgeTrailing = finishId !== null && !isBadgeInThumbnail;
+  const figureSize = isBadgeInThumbnail ? heightAboveBadge : height - 2 * THUMBNAIL_PADDING;
+  const hasThumbnail = figureSize >= MIN_FIGURE_SIZE;
   const thumbnailWidth = hasThumbnail ? height + COLUMN_GAP : 0;
-  const badgeWidth = finishId ? FINISH_BADGE_WIDTH * fontScale + COLUMN_GAP : 0;
+  const badgeWidth = isBadgeTrailing ? FINISH_BADGE.width * fontScale + COLUMN_GAP : 0;
   const chipRows = wrapChips(
     strikes.map(getStrike).map(({ label, number }) => (number ? `${number} ${label}` : label)),
     { ...CHIP, characterWidth: CHIP.characterWidth * fontScale },
@@ -45,12 +50,16 @@ export function NextRoundRow({
   return (
     <View className="flex-row items-center" style={{ minHeight: height, gap: COLUMN_GAP }}>
       {hasThumbnail && (
-        <View className="rounded-2xl bg-control-background p-1">
+        <View
+          className="items-center justify-center rounded-2xl bg-control-background"
+          style={{ minWidth: height, height }}
+        >
           <StrikeFigure
             strikeCode={getSignatureStrike(strikes)}
-            size={height - 8}
+            size={figureSize}
             backgroundColor="controlBackground"
           />
+          {isBadgeInThumbnail && <FinishBadge />}
         </View>
       )}
       <View className="flex-1">
@@ -62,7 +71,7 @@ export function NextRoundRow({
           </Text>
         )}
       </View>
-      {finishId && <FinishBadge />}
+      {isBadgeTrailing && <FinishBadge />}
     </View>
   );
 }

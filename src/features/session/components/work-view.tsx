@@ -12,7 +12,8 @@ import type { LiveSession } from '../live-session-store';
 import { SessionChips } from './session-chips';
 
 const NEXT_LINE_HEIGHT = 40;
-const MIN_FIGURE_AREA_HEIGHT = 72;
+/** The figure shrinks to this share of the height before the chips shrink. */
+const MIN_FIGURE_SHARE = 0.3;
 const FIGURE_MARGIN = 8;
 
 interface WorkViewProps {
@@ -37,7 +38,7 @@ export function WorkView({ session, area: { width, height } }: WorkViewProps): R
     }),
   );
   const combinations = useMemo(() => {
-    const maxChipArea = { width, height: height - NEXT_LINE_HEIGHT - MIN_FIGURE_AREA_HEIGHT };
+    const maxChipArea = { width, height: height * (1 - MIN_FIGURE_SHARE) - NEXT_LINE_HEIGHT };
     return (combinationsByRound[phase.roundIndex] ?? []).map(({ strikes, finishId }) => {
       const labels = listCalledLabels(strikes, calloutStyle);
       return { labels, finishId, layout: fitChips(labels, maxChipArea) };
