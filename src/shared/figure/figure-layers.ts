@@ -7,7 +7,7 @@ import type { BodyPart, Pose } from './pose';
 export type FigureTone = 'default' | 'muted' | 'onAccent';
 
 /** SVG presentation attributes. */
-export interface Paint {
+interface Paint {
   fill: string;
   fillOpacity?: number;
   stroke?: string;

@@ -70,7 +70,7 @@ export function CombinationPickerSheet({
       isScrollable
       isOpen={isOpen}
       title={title}
-      subtitle={`${formatList(disciplines.map((discipline) => DISCIPLINE_LABELS[discipline]))} combinations`}
+      subtitle={formatList(disciplines.map((discipline) => DISCIPLINE_LABELS[discipline]))}
       footer={footer}
       onClose={onClose}
       onDismissed={clearSelection}
