@@ -31,6 +31,7 @@ test('picking combinations for a round that is nearly full', async ({ page }) =>
   const rows = page.getByRole('checkbox', { name: /teep/i, disabled: false });
 
   await rows.nth(0).click();
+  await page.getByRole('searchbox').scrollIntoViewIfNeeded();
   await captureState(page, 'combination-picker');
 
   await rows.nth(1).click();
