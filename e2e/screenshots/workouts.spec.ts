@@ -70,8 +70,10 @@ async function openSeededWorkouts(page: Page) {
   await openMyWorkouts(page);
 }
 
-async function scrollToHeading(page: Page, name: string) {
-  await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+async function scrollToRounds(page: Page) {
+  await page
+    .getByRole('heading', { name: 'Round by round' })
+    .evaluate((heading) => heading.scrollIntoView());
 }
 
 test('new workout', async ({ page }) => {
@@ -81,6 +83,7 @@ test('new workout', async ({ page }) => {
   await pressButton(page, 'Build');
   await captureState(page, 'editor-new');
   await pressButton(page, /^Work:/);
+  await expect(page.getByRole('slider').getByText('2:10')).toBeInViewport();
   await captureState(page, 'editor-timing-wheel');
   await pressButton(page, 'Close');
   await submitTiming(page, 'Rounds', '0');
@@ -117,13 +120,13 @@ test('edited workouts', async ({ page }) => {
   await selectOption(page, 'Karate');
   await captureState(page, 'editor-discipline-change');
   await pressButton(page, 'Cancel');
-  await scrollToHeading(page, 'Round by round');
+  await scrollToRounds(page);
   await captureState(page, 'editor-round');
   await pressButton(page, 'Back');
   await selectWorkoutAction(page, 'Fifteen Rounder', 'Edit');
-  await scrollToHeading(page, 'Round by round');
+  await scrollToRounds(page);
   await captureState(page, 'editor-largest');
-  await scrollToHeading(page, 'Pace');
+  await getVisibleText(page, 'A round holds up to 20 combinations.').scrollIntoViewIfNeeded();
   await captureState(page, 'editor-full-round');
 });
 

@@ -81,6 +81,17 @@ describe('saving', () => {
     expect(await findWorkout(database, structured.id)).toEqual(structured);
   });
 
+  it('creates one workout on a double tap', async () => {
+    const { database } = await openEditor({ ...TWO_ROUNDS, kind: 'structured' });
+    const saveButton = screen.getByRole('button', { name: 'Save workout' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await flushUpdates();
+
+    expect(await listWorkouts(database, 'saved')).toHaveLength(1);
+  });
+
   it('keeps the draft when the write fails', async () => {
     const { database, saveWorkout } = await openEditor(TWO_ROUNDS);
     await enterText('Name', 'Renamed');

@@ -2,6 +2,7 @@ import { useAppNavigation } from '@core/routes';
 import type { Combination } from '@features/combinations/domain';
 import { PremiumButton } from '@features/subscription';
 import { Badge, ConfirmSheet, StackScreen, Text, UnsavedChangesGuard } from '@shared/components';
+import { randomUUID } from 'expo-crypto';
 import clamp from 'lodash/clamp';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -38,7 +39,9 @@ export function WorkoutEditor({ workout, library }: WorkoutEditorProps): ReactNo
     findInvalidRoundIndex(draft.roundPlans),
   );
   const roundIndex = clamp(requestedRoundIndex, 0, draft.rounds - 1);
-  const workoutId = workout?.kind === 'saved' ? workout.id : undefined;
+  // One id per draft, so that a double tap on Save cannot create two workouts.
+  const [workoutId] = useState(() => (workout?.kind === 'saved' ? workout.id : randomUUID()));
+  const isCopy = workout !== undefined && workout.id !== workoutId;
 
   // Leaves after a render, so that the unsaved-changes guard is already off.
   useEffect(() => {
@@ -64,7 +67,7 @@ export function WorkoutEditor({ workout, library }: WorkoutEditorProps): ReactNo
     <FormProvider {...form}>
       <StackScreen
         isScrollable={false}
-        accessory={workout && !workoutId && <Badge label="Saves as your own copy" icon={Copy} />}
+        accessory={isCopy && <Badge label="Saves as your own copy" icon={Copy} />}
         footer={
           <TotalFooter timing={draft}>
             <PremiumButton label="Save workout" isBusy={isSaving} onPress={submitDraft} />

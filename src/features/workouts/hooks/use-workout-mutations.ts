@@ -11,7 +11,7 @@ import { getWorkoutQueryKey } from './use-workouts';
 
 interface SaveWorkoutVariables {
   draft: WorkoutDraft;
-  /** The saved workout to overwrite. Without it, a new workout is created. */
+  /** Defaults to a new id. A workout that already has this id is overwritten. */
   workoutId?: string;
 }
 
