@@ -61,9 +61,11 @@ export function RoundSelector({ rounds, selectedIndex, onSelect }: RoundSelector
             <Text variant="heading" color={isSelected ? 'background' : 'text'}>
               {roundIndex + 1}
             </Text>
-            <View className="h-3 flex-row items-center gap-0.5">
-              <StatusMark round={round} isSelected={isSelected} />
-            </View>
+            {(round.combinations.length > 0 || round.error !== undefined) && (
+              <View className="h-3 flex-row items-center gap-0.5">
+                <StatusMark round={round} isSelected={isSelected} />
+              </View>
+            )}
           </Pressable>
         );
       })}
