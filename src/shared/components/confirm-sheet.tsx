@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
+import { usePromptSheet } from '../hooks/use-prompt-sheet';
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -25,23 +26,16 @@ export function ConfirmSheet({
   onConfirm,
   onClose,
 }: ConfirmSheetProps): ReactNode {
-  const [answer, setAnswer] = useState<'confirm' | 'cancel' | null>(null);
-
-  function handleDismissed(): void {
-    onClose();
-    if (answer === 'confirm') onConfirm();
-  }
+  const { sheetProps, confirmValue } = usePromptSheet<void>({ onConfirm, onClose });
 
   return (
     <Sheet
-      isOpen={answer === null}
+      {...sheetProps}
       title={title}
-      onClose={() => setAnswer('cancel')}
-      onDismissed={handleDismissed}
       footer={
         <>
-          <Button label={confirmLabel} variant="destructive" onPress={() => setAnswer('confirm')} />
-          <Button label={cancelLabel} variant="secondary" onPress={() => setAnswer('cancel')} />
+          <Button label={confirmLabel} variant="destructive" onPress={() => confirmValue()} />
+          <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
         </>
       }
     >

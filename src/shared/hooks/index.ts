@@ -1,2 +1,3 @@
 export { useAnnouncement } from './use-announcement';
 export { useForegroundEffect } from './use-foreground-effect';
+export { type PromptCallbacks, usePromptSheet } from './use-prompt-sheet';

@@ -1,7 +1,8 @@
-import { type PromptCallbacks, usePromptSheet, WorkoutNameField } from '@features/workouts';
+import { WorkoutNameField } from '@features/workouts';
 import { workoutDraftSchema } from '@features/workouts/domain';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { Button, Sheet } from '@shared/components';
+import { type PromptCallbacks, usePromptSheet } from '@shared/hooks';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
@@ -22,7 +23,6 @@ export function WorkoutNameSheet({ initialName, ...callbacks }: WorkoutNameSheet
       <Sheet
         {...sheetProps}
         title="Save to My Workouts"
-
         footer={<Button label="Save workout" onPress={() => void submitName()} />}
       >
         <WorkoutNameField onSubmit={() => void submitName()} />

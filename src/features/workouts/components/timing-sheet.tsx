@@ -1,5 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { Button, FieldError, Sheet, TextInput } from '@shared/components';
+import { type PromptCallbacks, usePromptSheet } from '@shared/hooks';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -7,7 +8,6 @@ import { Keyboard, type KeyboardTypeOptions } from 'react-native';
 import { z } from 'zod/v3';
 
 import { TIMING_FIELDS, type TimingFieldName, timingSchema } from '../domain';
-import { type PromptCallbacks, usePromptSheet } from '../hooks/use-prompt-sheet';
 import { TimingWheel } from './timing-wheel';
 
 const INPUT_OPTIONS: Record<TimingFieldName, { hint: string; keyboardType: KeyboardTypeOptions }> =
@@ -53,7 +53,6 @@ export function TimingSheet({
       {...sheetProps}
       title={label}
       subtitle={hint}
-
       footer={<Button label={confirmLabel} onPress={() => void submitInput()} />}
     >
       <TextInput

@@ -1,12 +1,12 @@
 import { PremiumLock } from '@features/subscription';
 import { ListRow, RowGroup, Sheet } from '@shared/components';
+import { type PromptCallbacks, usePromptSheet } from '@shared/hooks';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { formatWorkoutLength, type Workout } from '../domain';
-import { type PromptCallbacks, usePromptSheet } from '../hooks/use-prompt-sheet';
 
 export type WorkoutAction = 'edit' | 'duplicate' | 'delete';
 
