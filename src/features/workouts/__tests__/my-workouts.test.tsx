@@ -1,5 +1,3 @@
-import '@tests/mock-auto-scroll';
-
 import { upsertCombinations } from '@features/combinations';
 import { FINISH_ADAPTATIONS } from '@features/finishes/domain';
 import { insertSessionRecord } from '@features/history';

@@ -1,5 +1,3 @@
-import '@tests/mock-auto-scroll';
-
 import { BUNDLED_COMBINATIONS } from '@features/combinations/domain';
 import { FINISH_ADAPTATIONS } from '@features/finishes/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
