@@ -38,12 +38,12 @@ export async function setTiming(page: Page, label: TimingLabel, text: string) {
   await expect(page.getByLabel(`${label} value`)).toBeHidden();
 }
 
-export async function selectRound(page: Page, roundNumber: number) {
+async function selectRound(page: Page, roundNumber: number) {
   await page.getByRole('radio', { name: `Round ${roundNumber},` }).click();
 }
 
 /** Adds Library combinations, by name, to the editor's selected round. */
-export async function addCombinations(page: Page, names: string[]) {
+async function addCombinations(page: Page, names: string[]) {
   await pressButton(page, 'Add combinations');
   const picker = page.getByRole('dialog');
   for (const name of names) {
