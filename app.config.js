@@ -1,3 +1,5 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const { firebaseFiles, missingFirebaseFiles } = require('./scripts/firebase-files');
 
 const FIREBASE_PLUGINS = [
@@ -16,15 +18,28 @@ function assertProductionSettings() {
   }
 }
 
-/** Extends app.json with the settings that depend on the environment. */
-module.exports = ({ config }) => {
-  if (process.env.APP_ENV === 'production') assertProductionSettings();
+/** expo-notifications always adds this entitlement, which local reminders do not need. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+function withCrashReporting(config) {
   if (missingFirebaseFiles.length > 0) return config;
 
   return {
     ...config,
     android: { ...config.android, googleServicesFile: firebaseFiles.android },
+    extra: { ...config.extra, isCrashReportingEnabled: true },
     ios: { ...config.ios, googleServicesFile: firebaseFiles.ios },
     plugins: [...config.plugins, ...FIREBASE_PLUGINS],
   };
+}
+
+/** Extends app.json with the settings that need code or depend on the environment. */
+module.exports = ({ config }) => {
+  if (process.env.APP_ENV === 'production') assertProductionSettings();
+  return withoutPushEntitlement(withCrashReporting(config));
 };

@@ -1,7 +1,7 @@
 import { createPhoneAudioPlayer } from '@core/audio/phone-audio-player';
 import { createStoreBilling } from '@core/billing/store-billing';
 import { systemClock } from '@core/clock';
-import { createCrashlyticsReporter } from '@core/crash-reporting/crashlytics-reporter';
+import { createPhoneCrashReporter } from '@core/crash-reporting/phone-crash-reporter';
 import { createPhoneDatabase } from '@core/database/phone-database';
 import { phoneFileStore } from '@core/files/phone-file-store';
 import { phoneReminderScheduler } from '@core/reminders/phone-reminder-scheduler';
@@ -12,7 +12,7 @@ import { createElement } from 'react';
 
 import { App } from './App';
 
-const crashReporter = createCrashlyticsReporter();
+const crashReporter = createPhoneCrashReporter();
 
 const services: AppServices = {
   apiBaseUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
