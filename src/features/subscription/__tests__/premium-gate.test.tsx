@@ -47,6 +47,12 @@ it.each([
   expect(screen.getByText('Go online to confirm Premium')).toBeOnTheScreen();
 });
 
+it('sends no crash report for a store check that fails offline', async () => {
+  const { crashReporter } = await openPremiumWorkoutOffline(1);
+
+  expect(crashReporter.recordError).not.toHaveBeenCalled();
+});
+
 it('unlocks again once the store is reachable', async () => {
   const { billing } = await openPremiumWorkoutOffline(8);
   await startSession();

@@ -1,4 +1,5 @@
 import type { PurchaseOutcome } from '@core/billing';
+import type { ErrorCategory } from '@core/crash-reporting';
 import { type AppServices, useServices } from '@core/services';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
@@ -22,6 +23,7 @@ async function checkStore({ billing, clock, database }: AppServices): Promise<bo
 /** Runs a store operation, then updates the gate and starts an account check. */
 function useStoreMutation<Data, Variables = void>(
   mutationFn: (variables: Variables) => Promise<Data>,
+  { errorCategory }: { errorCategory: ErrorCategory | null } = { errorCategory: 'billing' },
 ): UseMutationResult<Data, Error, Variables> {
   const queryClient = useQueryClient();
   const accountCheck = useAccountCheck();
@@ -29,7 +31,7 @@ function useStoreMutation<Data, Variables = void>(
   return useMutation({
     // Operations run in order, so a slow check cannot overwrite the result of a purchase.
     scope: { id: 'storeEntitlement' },
-    meta: { errorCategory: 'billing' },
+    meta: { errorCategory },
     mutationFn,
     onSettled: async () => {
       await invalidatePremiumStatus(queryClient);
@@ -41,7 +43,8 @@ function useStoreMutation<Data, Variables = void>(
 /** Returns a function that checks the store, then the account. */
 export function useRefreshEntitlements(): () => void {
   const services = useServices();
-  return useStoreMutation(() => checkStore(services)).mutate;
+  // Not reported: it repeats unattended, and fails each time that the phone is offline.
+  return useStoreMutation(() => checkStore(services), { errorCategory: null }).mutate;
 }
 
 /** The mutation takes a plan id. */
