@@ -11,7 +11,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
@@ -19,6 +19,8 @@ import { Text } from './text';
 
 const CONTENT_HEIGHT_DETENTS: SheetDetent[] = ['auto'];
 const TALL_DETENTS: SheetDetent[] = [0.88];
+/** Above this, content can outgrow the screen, and a sheet that fits its content cannot scroll. */
+const MAX_CONTENT_HEIGHT_FONT_SCALE = 1.2;
 
 const FooterHeightContext = createContext(0);
 
@@ -47,19 +49,36 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const needsScrollView = !isScrollable && fontScale > MAX_CONTENT_HEIGHT_FONT_SCALE;
+  const isTall = isScrollable || needsScrollView;
   const sheetRef = useRef<TrueSheet>(null);
+  const isPresentedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
   // The native sheet stays mounted until its dismissal animation ends.
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
+  function handleNativeClose(): void {
+    isPresentedRef.current = false;
+    onClose();
+  }
+  // Otherwise a transparent route would stay open with no sheet, and block every touch.
+  const handlePresentFailure = useEffectEvent(handleNativeClose);
   const handleDismissed = useEffectEvent(() => {
     setIsMounted(false);
     onDismissed?.();
   });
   useEffect(() => {
-    if (isOpen) void sheetRef.current?.present();
-    else void sheetRef.current?.dismiss().then(() => handleDismissed());
+    const sheet = sheetRef.current;
+    if (!sheet) return;
+    if (isOpen) {
+      isPresentedRef.current = true;
+      sheet.present().catch(() => handlePresentFailure());
+    } else {
+      const dismissal = isPresentedRef.current ? sheet.dismiss() : Promise.resolve();
+      void dismissal.finally(() => handleDismissed());
+    }
   }, [isOpen]);
 
   if (!isMounted) return null;
@@ -88,21 +107,23 @@ export function Sheet({
   return (
     <TrueSheet
       ref={sheetRef}
-      detents={isScrollable ? TALL_DETENTS : CONTENT_HEIGHT_DETENTS}
-      scrollable={isScrollable}
-      style={isScrollable && { height: '100%' }}
+      detents={isTall ? TALL_DETENTS : CONTENT_HEIGHT_DETENTS}
+      scrollable={isTall}
+      style={isTall && { height: '100%' }}
       insetAdjustment="never"
       cornerRadius={28}
       backgroundColor={colors.card}
       accessibilityOptions={{ paneTitle: title }}
-      onDidDismiss={isOpen ? onClose : undefined}
+      onDidDismiss={isOpen ? handleNativeClose : undefined}
       header={header}
-      footer={isScrollable ? footerView : undefined}
+      footer={isTall ? footerView : undefined}
     >
-      <View className="gap-3 px-4" style={isScrollable && { flex: 1 }}>
-        <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+      <View className="gap-3 px-4" style={isTall && { flex: 1 }}>
+        <FooterHeightContext value={footerHeight}>
+          {needsScrollView ? <SheetScrollView>{children}</SheetScrollView> : children}
+        </FooterHeightContext>
       </View>
-      {!isScrollable && footerView}
+      {!isTall && footerView}
     </TrueSheet>
   );
 }
