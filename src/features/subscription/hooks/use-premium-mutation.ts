@@ -17,6 +17,8 @@ interface PremiumMutationOptions<Data, Variables> extends UseMutationOptions<
   mutationFn: (variables: Variables) => Promise<Data>;
   /** Lets one call through without Premium, such as the first Starter Workout. */
   isExempt?: (variables: Variables) => boolean | Promise<boolean>;
+  /** Replaces the navigation to the Paywall, for a caller that must dismiss a sheet first. */
+  onPremiumRequired?: () => void;
 }
 
 /**
@@ -26,6 +28,7 @@ interface PremiumMutationOptions<Data, Variables> extends UseMutationOptions<
 export function usePremiumMutation<Data, Variables = void>({
   mutationFn,
   isExempt,
+  onPremiumRequired,
   onError,
   meta: { errorCategory = 'database' } = {},
   ...options
@@ -44,7 +47,8 @@ export function usePremiumMutation<Data, Variables = void>({
       if (error instanceof PremiumRequiredError) {
         await invalidatePremiumStatus(context.client);
         mutation.reset();
-        navigation.navigate('Paywall');
+        if (onPremiumRequired) onPremiumRequired();
+        else navigation.navigate('Paywall');
         return;
       }
       if (errorCategory) services.crashReporter.recordError(errorCategory, error);

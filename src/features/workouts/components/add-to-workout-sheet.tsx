@@ -16,6 +16,7 @@ interface AddToWorkoutSheetProps {
   onClose: () => void;
   onDismissed: () => void;
   onOpenWorkout: (workoutId: string) => void;
+  onPremiumRequired: () => void;
 }
 
 /** Returns `null` while the selection is incomplete. */
@@ -32,10 +33,11 @@ function getSubmitLabel(
 export function AddToWorkoutSheet({
   options,
   onOpenWorkout,
+  onPremiumRequired,
   ...sheetProps
 }: AddToWorkoutSheetProps): ReactNode {
   const { combination, savedWorkouts, drillWorkout } = options;
-  const { addMutation, undoMutation } = useAddToWorkout(options);
+  const { addMutation, undoMutation } = useAddToWorkout(options, onPremiumRequired);
   const [selection, setSelection] = useState<AdditionSelection>({
     workout: savedWorkouts[0] ?? drillWorkout,
     roundIndexes: [],

@@ -24,7 +24,10 @@ interface AdditionMutations {
   undoMutation: UseMutationResult<void, Error, Addition>;
 }
 
-export function useAddToWorkout({ combination, drillWorkout }: AdditionOptions): AdditionMutations {
+export function useAddToWorkout(
+  { combination, drillWorkout }: AdditionOptions,
+  onPremiumRequired: () => void,
+): AdditionMutations {
   const { clock, database } = useServices();
   const queryClient = useQueryClient();
   const invalidateWorkouts = (): Promise<void> =>
@@ -44,6 +47,7 @@ export function useAddToWorkout({ combination, drillWorkout }: AdditionOptions):
       );
     },
     onSuccess: invalidateWorkouts,
+    onPremiumRequired,
   });
   const undoMutation = useMutation({
     mutationFn: (addition: Addition) =>

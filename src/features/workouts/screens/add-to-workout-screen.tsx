@@ -1,24 +1,29 @@
 import type { ScreenProps } from '@core/routes';
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { EmptyState, QueryView, Sheet } from '@shared/components';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import { AddToWorkoutSheet } from '../components/add-to-workout-sheet';
 import { useAdditionOptions } from '../hooks/use-addition-options';
 
+type Exit = { to: 'back' | 'paywall' } | { to: 'workout'; workoutId: string };
+
 /** A transparent route that holds the sheet for "Import to workout" and "Add to workout". */
 export function AddToWorkoutScreen({ navigation, route }: ScreenProps<'AddToWorkout'>): ReactNode {
   const optionsQuery = useAdditionOptions(route.params.combinationId);
-  const isFocused = useIsFocused();
-  const [exit, setExit] = useState<{ workoutId: string | null } | null>(null);
+  const [exit, setExit] = useState<Exit | null>(null);
+
+  // Opens the sheet again on return from the Paywall.
+  useFocusEffect(useCallback(() => setExit(null), []));
 
   const sheetProps = {
-    // A native sheet would cover the Paywall, so it closes while that route is on top.
-    isOpen: isFocused && exit === null,
-    onClose: () => setExit({ workoutId: null }),
+    isOpen: exit === null,
+    onClose: () => setExit({ to: 'back' }),
+    // iOS cannot present the Paywall until the sheet has left.
     onDismissed: () => {
-      if (exit?.workoutId) navigation.replace('PreSession', { workoutId: exit.workoutId });
-      else if (exit) navigation.goBack();
+      if (exit?.to === 'workout') navigation.replace('PreSession', { workoutId: exit.workoutId });
+      else if (exit?.to === 'paywall') navigation.navigate('Paywall');
+      else navigation.goBack();
     },
   };
 
@@ -37,7 +42,8 @@ export function AddToWorkoutScreen({ navigation, route }: ScreenProps<'AddToWork
     <AddToWorkoutSheet
       {...sheetProps}
       options={optionsQuery.data}
-      onOpenWorkout={(workoutId) => setExit({ workoutId })}
+      onOpenWorkout={(workoutId) => setExit({ to: 'workout', workoutId })}
+      onPremiumRequired={() => setExit({ to: 'paywall' })}
     />
   );
 }
