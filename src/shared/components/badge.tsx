@@ -14,10 +14,10 @@ interface BadgeProps {
 
 export function Badge({ label, icon, color = 'textSecondary' }: BadgeProps): ReactNode {
   return (
-    <View className="flex-row">
-      <View className="flex-row items-center gap-1 rounded-full bg-control-background px-2 py-1">
+    <View className="shrink flex-row">
+      <View className="shrink flex-row items-center gap-1 rounded-full bg-control-background px-2 py-1">
         {icon && <Icon icon={icon} size={12} color={color} />}
-        <Text variant="chip" color={color} className="text-[12px] leading-[16px]">
+        <Text variant="chip" color={color} className="shrink text-[12px] leading-[16px]">
           {label}
         </Text>
       </View>

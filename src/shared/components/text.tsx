@@ -18,6 +18,9 @@ type TextVariant = keyof typeof VARIANT_CLASSES;
 const getTextClass = tva({ variants: { variant: VARIANT_CLASSES } });
 const SECONDARY_VARIANTS: TextVariant[] = ['secondary', 'label'];
 const DISPLAY_VARIANTS: TextVariant[] = ['title', 'stat', 'heading'];
+// iOS shrinks text until its height fits too. A fixed line height never shrinks, so a frame that
+// is rounded down would leave the text at 4 pt.
+const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -37,7 +40,11 @@ export function Text({
   return (
     <NativeText
       className={getTextClass({ variant, class: className })}
-      style={[{ color: colors[color ?? defaultColor] }, style]}
+      style={[
+        { color: colors[color ?? defaultColor] },
+        props.adjustsFontSizeToFit && NATURAL_LINE_HEIGHT,
+        style,
+      ]}
       maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? 1.3 : 2}
       {...props}
     />

@@ -28,7 +28,8 @@ export function Wheel({ label, options, value, onChange }: WheelProps): ReactNod
   return (
     <View
       accessible
-      role="slider"
+      // iOS maps no trait to role="slider", and VoiceOver needs one to send the actions.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuenow={selectedIndex}
       aria-valuetext={options[selectedIndex]?.label}

@@ -95,7 +95,9 @@ export function AddToWorkoutRounds({
   return (
     <View className="gap-2">
       <View className="flex-row items-center justify-between">
-        <Text variant="label">Add to rounds</Text>
+        <Text variant="label" className="shrink">
+          Add to rounds
+        </Text>
         {availableIndexes.length > 1 && (
           <Pressable
             className="-my-3 min-h-11 min-w-11 items-end justify-center"
