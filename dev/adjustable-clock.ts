@@ -1,7 +1,7 @@
 import { type Clock, systemClock } from '@core/clock';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface AdjustableClock extends Clock {
+interface AdjustableClock extends Clock {
   state: StoreApi<{ offsetMs: number }>;
   /** Moves the wall clock, as a change in the phone's settings does. `deltaMs` may be negative. */
   shiftDate: (deltaMs: number) => void;

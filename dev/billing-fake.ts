@@ -30,7 +30,7 @@ interface FakeBillingState {
   latencyMs: number;
 }
 
-export interface FakeBilling extends BillingService {
+interface FakeBilling extends BillingService {
   state: StoreApi<FakeBillingState>;
   /** Starts a subscription outside the Paywall, as an approved pending purchase does. */
   grantPremium: () => void;

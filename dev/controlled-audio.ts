@@ -3,7 +3,7 @@ import { createPhoneAudioPlayer } from '@core/audio/phone-audio-player';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** The real player, with controls that act on it without the app's knowledge, as the OS does. */
-export interface ControlledAudio {
+interface ControlledAudio {
   /** While `isFailing` is true, creating a player rejects. */
   state: StoreApi<{ isFailing: boolean }>;
   createAudioPlayer: CreateAudioPlayer;

@@ -6,7 +6,7 @@ interface FakeReminderState {
   reminders: WeeklyReminder[];
 }
 
-export interface FakeReminderScheduler extends ReminderScheduler {
+interface FakeReminderScheduler extends ReminderScheduler {
   state: StoreApi<FakeReminderState>;
 }
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-export type BundlePlatform = 'ios' | 'android';
+type BundlePlatform = 'ios' | 'android';
 
 /** Returns the path of the Hermes bytecode that `npm run build` wrote for `platform`. */
 export function getBundlePath(platform: BundlePlatform): string {

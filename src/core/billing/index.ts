@@ -3,7 +3,6 @@ export type {
   Entitlement,
   PurchaseOutcome,
   PurchaseProof,
-  StoreEntitlement,
 } from './billing-service';
 export {
   type BillingPeriod,

@@ -1,3 +1,3 @@
-export { assertCampSessionUnlocked, CampSessionLockedError } from './camp-gate';
+export { assertCampSessionUnlocked } from './camp-gate';
 export { useCampProgress } from './hooks/use-camp-progress';
 export { CampScreen } from './screens/camp-screen';

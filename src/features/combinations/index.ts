@@ -1,6 +1,5 @@
 export { listCombinations, upsertCombinations } from './combination-repository';
 export { CombinationPickerSheet } from './components/combination-picker-sheet';
-export { CombinationSummary } from './components/combination-summary';
 export { FinishBadge, FinishStudyLink } from './components/finish-badge';
 export { useCombinations } from './hooks/use-combinations';
 export { CombinationBuilderScreen } from './screens/combination-builder-screen';

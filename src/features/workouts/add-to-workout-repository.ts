@@ -10,7 +10,7 @@ import {
   upsertWorkouts,
 } from './workout-repository';
 
-export interface AdditionRequest {
+interface AdditionRequest {
   combination: Combination;
   workoutId: string;
   roundIndexes: number[];

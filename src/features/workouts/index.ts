@@ -6,7 +6,6 @@ export { TotalFooter } from './components/total-footer';
 export { TrainingFields } from './components/training-fields';
 export { WorkoutCard } from './components/workout-card';
 export { WorkoutLoader } from './components/workout-loader';
-export { WorkoutNameField } from './components/workout-name-field';
 export { useSaveWorkout } from './hooks/use-workout-mutations';
 export { getWorkoutQueryKey, useWorkout, useWorkouts } from './hooks/use-workouts';
 export { AddToWorkoutScreen } from './screens/add-to-workout-screen';

@@ -25,3 +25,4 @@ export { SAVE_FAILED_NOTICE, ToastProvider, useShowToast } from './toast';
 export { UnsavedChangesGuard } from './unsaved-changes-guard';
 export { Wheel } from './wheel';
 export { WeekdayCircle } from './weekday-circle';
+export { NameField } from './name-field';

@@ -1,7 +1,6 @@
 import { useServices } from '@core/services';
 import { FieldError, Pressable, Text } from '@shared/components';
-import { useMutation } from '@tanstack/react-query';
-import { openURL } from 'expo-linking';
+import { useOpenLink } from '@shared/hooks';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,10 +11,7 @@ const LEGAL_PAGES = [
 
 export function LegalLinks(): ReactNode {
   const { apiBaseUrl } = useServices();
-  const openPage = useMutation({
-    mutationFn: (url: string) => openURL(url),
-    meta: { errorCategory: null },
-  });
+  const { openLink, errorMessage } = useOpenLink();
 
   return (
     <View>
@@ -25,7 +21,7 @@ export function LegalLinks(): ReactNode {
             key={path}
             role="link"
             className="min-h-11 justify-center px-3"
-            onPress={() => openPage.mutate(`${apiBaseUrl}${path}`)}
+            onPress={() => openLink(`${apiBaseUrl}${path}`)}
           >
             <Text variant="secondary" className="underline">
               {label}
@@ -33,7 +29,7 @@ export function LegalLinks(): ReactNode {
           </Pressable>
         ))}
       </View>
-      {openPage.isError && <FieldError message={`Open ${openPage.variables} in your browser.`} />}
+      <FieldError message={errorMessage} />
     </View>
   );
 }

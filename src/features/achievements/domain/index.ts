@@ -2,7 +2,7 @@ import type { Discipline } from '@core/training';
 
 import achievementsJson from '../content/achievements.json';
 
-export interface AchievementProgress {
+interface AchievementProgress {
   discipline: Discipline;
   /** The order of the camp session just completed, or 0. */
   campOrder: number;
@@ -10,7 +10,7 @@ export interface AchievementProgress {
   streakWeeks: number;
 }
 
-export interface Achievement {
+interface Achievement {
   id: string;
   title: string;
   /** Tells the athlete how to earn it. */

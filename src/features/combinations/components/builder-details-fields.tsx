@@ -1,5 +1,5 @@
 import { FOCUS_LABELS, FOCUSES, LEVEL_LABELS, LEVELS } from '@core/training';
-import { MultiPillGroup, PillGroup, Section, Text, TextField } from '@shared/components';
+import { MultiPillGroup, PillGroup, Section, Text, NameField } from '@shared/components';
 import type { ReactNode } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 
@@ -10,22 +10,7 @@ export function BuilderDetailsFields(): ReactNode {
 
   return (
     <>
-      <Controller
-        control={control}
-        name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label="Name"
-            placeholder="What do you call it?"
-            autoCapitalize="words"
-            enterKeyHint="done"
-            value={field.value}
-            error={fieldState.error?.message}
-            onChangeText={field.onChange}
-          />
-        )}
-      />
+      <NameField placeholder="What do you call it?" />
       <Section label="Level">
         <Controller
           control={control}

@@ -1,6 +1,6 @@
-import { Icon, ListRow, RowGroup, Section, Text, useShowToast } from '@shared/components';
+import { FieldError, Icon, ListRow, RowGroup, Section, Text } from '@shared/components';
 import { joinMetadata } from '@shared/format';
-import { openURL } from 'expo-linking';
+import { useOpenLink } from '@shared/hooks';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -9,18 +9,8 @@ import type { ReactNode } from 'react';
 import type { Finish } from '../domain';
 
 export function FightDetails({ finish }: { finish: Finish }): ReactNode {
-  const showToast = useShowToast();
+  const { openLink, errorMessage } = useOpenLink();
   const { winner, opponent, event, year, round, source } = finish;
-
-  function openReport(): void {
-    openURL(source.url).catch(() =>
-      showToast({
-        tone: 'error',
-        title: 'The report didn’t open',
-        message: 'Check that your phone has a web browser.',
-      }),
-    );
-  }
 
   return (
     <Section label="The fight">
@@ -35,9 +25,10 @@ export function FightDetails({ finish }: { finish: Finish }): ReactNode {
           title="Read the report"
           subtitle={`${source.name}, in ${source.language}`}
           accessory={<Icon icon={ArrowUpRight} size={18} color="textSecondary" />}
-          onPress={openReport}
+          onPress={() => openLink(source.url)}
         />
       </RowGroup>
+      <FieldError message={errorMessage} />
       <Text variant="secondary">
         The observed sequence comes from published reports, not from footage. The adaptation and
         notes are Roundcall’s own. No fighter, promoter or coach has endorsed or reviewed them.

@@ -1,7 +1,6 @@
-import { WorkoutNameField } from '@features/workouts';
 import { workoutDraftSchema } from '@features/workouts/domain';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { Button, Sheet } from '@shared/components';
+import { Button, Sheet, NameField } from '@shared/components';
 import { type PromptCallbacks, usePromptSheet } from '@shared/hooks';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -25,7 +24,7 @@ export function WorkoutNameSheet({ initialName, ...callbacks }: WorkoutNameSheet
         title="Save to My Workouts"
         footer={<Button label="Save workout" onPress={() => void submitName()} />}
       >
-        <WorkoutNameField onSubmit={() => void submitName()} />
+        <NameField placeholder="Tuesday Bag Work" onSubmit={() => void submitName()} />
       </Sheet>
     </FormProvider>
   );

@@ -1,8 +1,7 @@
 import { useServices } from '@core/services';
 import { useThemeColors } from '@core/theme';
 import { Icon, ListRow, RowGroup, Section, useShowToast } from '@shared/components';
-import { useMutation } from '@tanstack/react-query';
-import { openURL } from 'expo-linking';
+import { useOpenLink } from '@shared/hooks';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -18,10 +17,7 @@ export function SubscriptionSection(): ReactNode {
   const colors = useThemeColors();
   const showToast = useShowToast();
   const restore = useRestore();
-  const openManagePage = useMutation({
-    mutationFn: () => openURL(billing.manageSubscriptionUrl),
-    meta: { errorCategory: 'billing' },
-  });
+  const { openLink, errorMessage } = useOpenLink();
 
   function restorePurchases(): void {
     restore.mutate(undefined, {
@@ -33,19 +29,14 @@ export function SubscriptionSection(): ReactNode {
   }
 
   return (
-    <Section label="Subscription">
+    <Section label="Subscription" error={errorMessage}>
       <PremiumStatusCard />
       <RowGroup>
         <ListRow
           icon={CreditCard}
           title="Manage subscription"
-          subtitle={
-            openManagePage.isError
-              ? 'That didn’t open. Find Subscriptions in your store app.'
-              : undefined
-          }
           accessory={<Icon icon={ExternalLink} size={18} color="textSecondary" />}
-          onPress={() => openManagePage.mutate()}
+          onPress={() => openLink(billing.manageSubscriptionUrl)}
         />
         {restore.isPending ? (
           <ListRow

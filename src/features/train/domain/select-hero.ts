@@ -9,7 +9,7 @@ interface HeroCandidates {
   nextCampSession: { order: number; workout: Workout } | null;
 }
 
-export interface Hero {
+interface Hero {
   eyebrow: string;
   workout: Workout;
 }

@@ -1,7 +1,14 @@
 import { useAppNavigation } from '@core/routes';
 import type { Combination } from '@features/combinations/domain';
 import { PremiumButton } from '@features/subscription';
-import { Badge, ConfirmSheet, StackScreen, Text, UnsavedChangesGuard } from '@shared/components';
+import {
+  Badge,
+  ConfirmSheet,
+  StackScreen,
+  Text,
+  UnsavedChangesGuard,
+  NameField,
+} from '@shared/components';
 import { randomUUID } from 'expo-crypto';
 import clamp from 'lodash/clamp';
 import Copy from 'lucide-react-native/icons/copy';
@@ -20,7 +27,6 @@ import { RoundsField } from './rounds-field';
 import { TimingFields } from './timing-fields';
 import { TotalFooter } from './total-footer';
 import { TrainingFields } from './training-fields';
-import { WorkoutNameField } from './workout-name-field';
 
 interface WorkoutEditorProps {
   /** Omitted for a new workout. Any kind other than `saved` is saved as a copy. */
@@ -80,7 +86,7 @@ export function WorkoutEditor({ workout, library }: WorkoutEditorProps): ReactNo
               <Text variant="title" role="heading">
                 {workout ? 'Edit workout' : 'New workout'}
               </Text>
-              <WorkoutNameField />
+              <NameField placeholder="Tuesday Bag Work" />
               <DisciplineField
                 discipline={draft.discipline}
                 onChange={bulkEdits.changeDiscipline}

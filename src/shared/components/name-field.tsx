@@ -1,9 +1,15 @@
-import { TextField } from '@shared/components';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
+import { TextField } from './text-field';
+
+interface NameFieldProps {
+  placeholder: string;
+  onSubmit?: () => void;
+}
+
 /** Edits the `name` field of the enclosing `FormProvider`. */
-export function WorkoutNameField({ onSubmit }: { onSubmit?: () => void }): ReactNode {
+export function NameField({ placeholder, onSubmit }: NameFieldProps): ReactNode {
   return (
     <Controller<{ name: string }>
       name="name"
@@ -11,7 +17,8 @@ export function WorkoutNameField({ onSubmit }: { onSubmit?: () => void }): React
         <TextField
           ref={field.ref}
           label="Name"
-          placeholder="Tuesday bag work"
+          placeholder={placeholder}
+          autoCapitalize="words"
           returnKeyType="done"
           value={field.value}
           error={fieldState.error?.message}
