@@ -35,7 +35,8 @@ function RoundTile({ roundIndex, status, isSelected, onPress }: RoundTileProps):
       aria-label={`Round ${roundIndex + 1}${STATUS_SUFFIXES[status]}`}
       aria-checked={isSelected}
       disabled={!isAvailable}
-      className="w-1/5 p-[3px]"
+      // At some Android widths, five tiles of 20% round up past the row and wrap.
+      className="w-[19.99%] p-[3px]"
       onPress={onPress}
     >
       <View

@@ -1,12 +1,10 @@
-import type { Discipline } from '@core/training';
-import { CombinationPickerSheet } from '@features/combinations';
 import type { Combination } from '@features/combinations/domain';
 import { Button, Card, FieldError, Notice, Text } from '@shared/components';
 import { formatCount } from '@shared/format';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { MAX_COMBINATIONS_PER_ROUND } from '../domain';
 import { RoundCombinationList, type ScrollViewRef } from './round-combination-list';
@@ -23,9 +21,9 @@ export interface EditedRound {
 interface RoundEditorProps {
   round: EditedRound;
   roundIndex: number;
-  discipline: Discipline;
   scrollViewRef: ScrollViewRef;
   onChange: (combinationIds: string[]) => void;
+  onAdd: () => void;
   /** Omitted when copying the round would change nothing. */
   onCopy?: () => void;
 }
@@ -33,19 +31,12 @@ interface RoundEditorProps {
 export function RoundEditor({
   round,
   roundIndex,
-  discipline,
   scrollViewRef,
   onChange,
+  onAdd,
   onCopy,
 }: RoundEditorProps): ReactNode {
   const { theme, combinations, uncalledCount, error } = round;
-  const combinationIds = combinations.map(({ id }) => id);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
 
   return (
     <View className="gap-3">
@@ -80,21 +71,12 @@ export function RoundEditor({
         )}
         <View className="px-4 pb-4 pt-1">
           {combinations.length < MAX_COMBINATIONS_PER_ROUND ? (
-            <Button label="Add combinations" icon={Plus} variant="secondary" onPress={openPicker} />
+            <Button label="Add combinations" icon={Plus} variant="secondary" onPress={onAdd} />
           ) : (
             <Text variant="secondary" className="text-center">
               A round holds up to {MAX_COMBINATIONS_PER_ROUND} combinations.
             </Text>
           )}
-          <CombinationPickerSheet
-            isOpen={isPickerOpen}
-            title={`Add to round ${roundIndex + 1}`}
-            workoutDiscipline={discipline}
-            addedIds={combinationIds}
-            maxCount={MAX_COMBINATIONS_PER_ROUND}
-            onAdd={(addedIds) => onChange([...combinationIds, ...addedIds])}
-            onClose={() => setIsPickerOpen(false)}
-          />
         </View>
       </Card>
     </View>

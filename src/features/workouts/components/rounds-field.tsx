@@ -19,6 +19,7 @@ interface RoundsFieldProps {
   scrollViewRef: ScrollViewRef;
   onSelect: (roundIndex: number) => void;
   onChange: (roundPlans: RoundPlan[]) => void;
+  onAdd: () => void;
   onCopy: () => void;
 }
 
@@ -30,9 +31,10 @@ export function RoundsField({
   scrollViewRef,
   onSelect,
   onChange,
+  onAdd,
   onCopy,
 }: RoundsFieldProps): ReactNode {
-  const { roundPlans, discipline, workSec, pace, tempo } = draft;
+  const { roundPlans, workSec, pace, tempo } = draft;
   const { errors } = useFormState<WorkoutDraft>();
   const countCalledCombinations = useCalledCombinationCounter();
 
@@ -66,9 +68,9 @@ export function RoundsField({
         key={selectedIndex}
         round={selectedRound}
         roundIndex={selectedIndex}
-        discipline={discipline}
         scrollViewRef={scrollViewRef}
         onChange={(ids) => onChange(setRoundCombinations(roundPlans, selectedIndex, ids))}
+        onAdd={onAdd}
         onCopy={canCopy ? onCopy : undefined}
       />
     </Section>

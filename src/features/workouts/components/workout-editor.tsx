@@ -1,4 +1,5 @@
 import { useAppNavigation } from '@core/routes';
+import { CombinationPickerSheet } from '@features/combinations';
 import type { Combination } from '@features/combinations/domain';
 import { PremiumButton } from '@features/subscription';
 import {
@@ -17,7 +18,8 @@ import { type FieldErrors, FormProvider } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import type { Workout, WorkoutDraft } from '../domain';
+import { MAX_COMBINATIONS_PER_ROUND, type Workout, type WorkoutDraft } from '../domain';
+import { setRoundCombinations } from '../domain/round-plan-edits';
 import { findInvalidRoundIndex } from '../domain/workout-draft';
 import { useBulkEdits } from '../hooks/use-bulk-edits';
 import { useWorkoutForm } from '../hooks/use-workout-form';
@@ -45,6 +47,8 @@ export function WorkoutEditor({ workout, library }: WorkoutEditorProps): ReactNo
     findInvalidRoundIndex(draft.roundPlans),
   );
   const roundIndex = clamp(requestedRoundIndex, 0, draft.rounds - 1);
+  const roundCombinationIds = draft.roundPlans[roundIndex]?.combinationIds ?? [];
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   // One id per draft, so that a double tap on Save cannot create two workouts.
   const [workoutId] = useState(() => (workout?.kind === 'saved' ? workout.id : randomUUID()));
   const isCopy = workout !== undefined && workout.id !== workoutId;
@@ -53,6 +57,16 @@ export function WorkoutEditor({ workout, library }: WorkoutEditorProps): ReactNo
   useEffect(() => {
     if (isSaved) navigation.popTo('MyWorkouts');
   }, [isSaved, navigation]);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  function addCombinations(addedIds: string[]): void {
+    const combinationIds = [...roundCombinationIds, ...addedIds];
+    updateDraft({ roundPlans: setRoundCombinations(draft.roundPlans, roundIndex, combinationIds) });
+  }
 
   function revealFirstError(errors: FieldErrors<WorkoutDraft>): void {
     if (errors.name) return scrollViewRef.current?.scrollTo({ y: 0 });
@@ -100,6 +114,7 @@ export function WorkoutEditor({ workout, library }: WorkoutEditorProps): ReactNo
                   scrollViewRef={scrollViewRef}
                   onSelect={selectRound}
                   onChange={(roundPlans) => updateDraft({ roundPlans })}
+                  onAdd={openPicker}
                   onCopy={() => bulkEdits.copyRound(roundIndex)}
                 />
               </View>
@@ -108,6 +123,16 @@ export function WorkoutEditor({ workout, library }: WorkoutEditorProps): ReactNo
           </Animated.ScrollView>
         </View>
       </StackScreen>
+      {/* Outside the ScrollView, which must not contain the picker's virtualized list. */}
+      <CombinationPickerSheet
+        isOpen={isPickerOpen}
+        title={`Add to round ${roundIndex + 1}`}
+        workoutDiscipline={draft.discipline}
+        addedIds={roundCombinationIds}
+        maxCount={MAX_COMBINATIONS_PER_ROUND}
+        onAdd={addCombinations}
+        onClose={() => setIsPickerOpen(false)}
+      />
       {bulkEdits.confirmation && <ConfirmSheet {...bulkEdits.confirmation} />}
       <UnsavedChangesGuard
         hasUnsavedChanges={form.formState.isDirty && !isSaved}
