@@ -36,7 +36,7 @@ export function CombinationPreview({
   return (
     <Card>
       <View className="flex-row items-center justify-between">
-        <Text variant="label" color="accent" role="heading">
+        <Text variant="label" color="accent" role="heading" className="shrink">
           {label}
         </Text>
         <IconButton
