@@ -28,6 +28,8 @@ export function TabNavigator(): ReactNode {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textSecondary,
+        // The bar has a fixed height. iOS shows an enlarged label on a long press instead.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: FONT_FAMILIES.strong, fontWeight: 'normal', fontSize: 11 },
         tabBarStyle: { height: 60 + insets.bottom, paddingTop: 4 },
         tabBarIcon: ({ focused }) => (

@@ -14,7 +14,7 @@ function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
       }
     >
       <EmptyState
-        pose="roll"
+        pose="cover_up"
         title="Roundcall took a hit"
         message="Something went wrong in the app. Your saved workouts and history are safe on this phone."
       />

@@ -22,7 +22,7 @@ export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps):
   return (
     <Screen footer={<Button label="Try again" onPress={onRetry} />}>
       <EmptyState
-        pose="roll"
+        pose="cover_up"
         title="Couldn’t open your training"
         message="Your phone may be low on storage. Free some space and try again. Nothing has been changed."
       />

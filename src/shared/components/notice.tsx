@@ -12,7 +12,7 @@ import { Card } from './card';
 import { IconCircle } from './icon';
 import { Text } from './text';
 
-const TONES = {
+export const NOTICE_TONES = {
   info: { icon: Info, color: 'text' },
   success: { icon: Check, color: 'phaseRest' },
   warning: { icon: TriangleAlert, color: 'phaseReady' },
@@ -22,7 +22,7 @@ const TONES = {
 export interface NoticeProps {
   title: string;
   message?: string;
-  tone?: keyof typeof TONES;
+  tone?: keyof typeof NOTICE_TONES;
   icon?: LucideIcon;
 }
 
@@ -40,7 +40,7 @@ export function Notice({
   return (
     <Card>
       <View accessible role={isAlert ? 'alert' : undefined} className="flex-row items-center gap-3">
-        <IconCircle icon={icon ?? TONES[tone].icon} color={TONES[tone].color} />
+        <IconCircle icon={icon ?? NOTICE_TONES[tone].icon} color={NOTICE_TONES[tone].color} />
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{title}</Text>
           {message ? <Text variant="secondary">{message}</Text> : null}

@@ -17,7 +17,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
 
   return (
     <EmptyState
-      pose="roll"
+      pose="cover_up"
       title="That didn’t load"
       message="Roundcall couldn’t read your phone’s storage. Nothing is lost."
     >

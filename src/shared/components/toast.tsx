@@ -11,10 +11,12 @@ import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Notice, type NoticeProps } from './notice';
+import { useAnnouncement } from '../hooks/use-announcement';
+import { Icon } from './icon';
+import { NOTICE_TONES, type NoticeProps } from './notice';
+import { Text } from './text';
 
 const TOAST_DURATION_MS = 4000;
-const TOAST_SHADOW = { boxShadow: '0 8px 28px rgba(0, 0, 0, 0.4)' };
 
 export const SAVE_FAILED_NOTICE: NoticeProps = {
   tone: 'error',
@@ -22,11 +24,39 @@ export const SAVE_FAILED_NOTICE: NoticeProps = {
   message: 'Check that your phone has free storage, then try again.',
 };
 
+function Toast({ title, message, tone = 'info', icon }: NoticeProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  useAnnouncement(title);
+
+  return (
+    <View className="absolute inset-x-4" style={{ top: insets.top + 6, pointerEvents: 'none' }}>
+      <Animated.View entering={FadeInUp.duration(200)}>
+        <View
+          accessible
+          role="alert"
+          className={`flex-row items-center gap-3 rounded-[20px] px-4 py-3.5 ${tone === 'error' ? 'bg-error' : 'bg-text'}`}
+        >
+          <Icon icon={icon ?? NOTICE_TONES[tone].icon} color="background" />
+          <View className="flex-1">
+            <Text variant="strong" color="background">
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="secondary" color="background">
+                {message}
+              </Text>
+            ) : null}
+          </View>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}
+
 type ShowToast = (notice: NoticeProps) => void;
 const ShowToastContext = createContext<ShowToast>(noop);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
-  const insets = useSafeAreaInsets();
   const [notice, setNotice] = useState<NoticeProps | null>(null);
 
   useEffect(() => {
@@ -38,15 +68,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ShowToastContext value={setNotice}>
       {children}
-      {notice && (
-        <View className="absolute inset-x-4" style={{ top: insets.top + 8, pointerEvents: 'none' }}>
-          <Animated.View entering={FadeInUp.duration(200)}>
-            <View className="rounded-[26px] border-2 border-text-secondary" style={TOAST_SHADOW}>
-              <Notice {...notice} />
-            </View>
-          </Animated.View>
-        </View>
-      )}
+      {notice && <Toast {...notice} />}
     </ShowToastContext>
   );
 }

@@ -60,7 +60,7 @@ export function CombinationSearchList({
     if (isUserOnly && !hasUserCombinations) return userEmptyState;
     return (
       <EmptyState
-        pose="roll"
+        pose="cover_up"
         title="No matches"
         message="Try a name, a strike or numbers like 1-2-3, or use fewer filters."
       >

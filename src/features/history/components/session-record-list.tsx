@@ -1,6 +1,7 @@
 import { Text } from '@shared/components';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatLocalDate, type StoredSessionRecord } from '../domain';
 import { LifetimeStats } from './lifetime-stats';
@@ -17,13 +18,17 @@ interface SessionRecordListProps {
 }
 
 export function SessionRecordList({ records, onEndReached }: SessionRecordListProps): ReactNode {
+  const insets = useSafeAreaInsets();
+
   return (
     <FlatList
       aria-label="Sessions"
       role="group"
       data={records}
       className="-mx-4"
-      contentContainerClassName="gap-3 px-4 pb-4"
+      style={{ marginBottom: -insets.bottom }}
+      contentContainerClassName="gap-3 px-4"
+      ListFooterComponent={<View style={{ height: insets.bottom }} />}
       onEndReached={onEndReached}
       ListHeaderComponent={
         <View className="gap-3">

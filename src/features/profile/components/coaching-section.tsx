@@ -1,20 +1,20 @@
 import { useSettings, useUpdateSettings } from '@features/settings';
-import type { CalloutStyle, Stance } from '@features/settings/domain';
 import { VoiceRow } from '@features/voices';
-import { ListRow, PillGroup, RowGroup, Section, SwitchRow } from '@shared/components';
+import { RowGroup, Section, SwitchRow } from '@shared/components';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Hash from 'lucide-react-native/icons/hash';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-const CALLOUT_EXAMPLES: Record<CalloutStyle, string> = {
-  names: '“Jab, cross, lead hook”',
-  numbers: '“One, two, three”',
+import { ChoiceRow } from './choice-row';
+
+const CALLOUT_CHOICES = {
+  names: { label: 'Names', description: '“Jab, cross, lead hook”' },
+  numbers: { label: 'Numbers', description: '“One, two, three”' },
 };
-const STANCE_DESCRIPTIONS: Record<Stance, string> = {
-  orthodox: 'Left foot forward',
-  southpaw: 'Right foot forward',
+const STANCE_CHOICES = {
+  orthodox: { label: 'Orthodox', description: 'Left foot forward' },
+  southpaw: { label: 'Southpaw', description: 'Right foot forward' },
 };
 
 export function CoachingSection(): ReactNode {
@@ -28,7 +28,7 @@ export function CoachingSection(): ReactNode {
         <SwitchRow
           icon={Megaphone}
           title="Encouragement"
-          subtitle="Coaching lines between callouts"
+          subtitle="Short tips between calls"
           value={settings.encouragement}
           onChange={(encouragement) => updateSettings({ encouragement })}
         />

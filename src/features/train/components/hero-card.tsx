@@ -45,7 +45,13 @@ export function HeroCard({ eyebrow, workout, isLocked, onStart }: HeroCardProps)
         <Text variant="label" color="onAccent">
           {eyebrow}
         </Text>
-        <Text variant="title" role="heading" color="onAccent" className={`w-3/5 ${titleClass}`}>
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={3}
+          color="onAccent"
+          className={`w-3/5 ${titleClass}`}
+        >
           {workout.name}
         </Text>
         <Text variant="strong" color="onAccent">

@@ -17,7 +17,7 @@ export function StarterCard({ starter }: { starter: Workout }): ReactNode {
       workout={starter}
       onPress={() => openWorkout(starter)}
       accessory={
-        <View className="items-end gap-2">
+        <View className="items-center gap-1.5">
           <Badge label={starterUsed ? 'Used' : 'Free'} />
           {starterUsed && <PremiumLock />}
         </View>

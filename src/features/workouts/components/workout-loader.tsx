@@ -25,9 +25,9 @@ export function WorkoutLoader({ workoutId, children }: WorkoutLoaderProps): Reac
       <QueryView<unknown> query={workoutQuery.data ? libraryQuery : workoutQuery}>
         {() => (
           <EmptyState
-            pose="roll"
+            pose="cover_up"
             title="This workout is gone"
-            message="It was deleted or never saved. Your history still has every session you did with it."
+            message="It was deleted or never saved. Your history is kept."
           >
             <Button
               label="Find a workout"
