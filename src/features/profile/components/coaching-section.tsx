@@ -32,38 +32,20 @@ export function CoachingSection(): ReactNode {
           value={settings.encouragement}
           onChange={(encouragement) => updateSettings({ encouragement })}
         />
-        <View>
-          <ListRow
-            icon={Hash}
-            title="Callouts"
-            subtitle={CALLOUT_EXAMPLES[settings.calloutStyle]}
-          />
-          <View className="pb-2.5 pl-8">
-            <PillGroup
-              label="Callouts"
-              options={['names', 'numbers']}
-              optionLabels={{ names: 'Names', numbers: 'Numbers' }}
-              value={settings.calloutStyle}
-              onChange={(calloutStyle) => updateSettings({ calloutStyle })}
-            />
-          </View>
-        </View>
-        <View>
-          <ListRow
-            icon={Footprints}
-            title="Stance"
-            subtitle={STANCE_DESCRIPTIONS[settings.stance]}
-          />
-          <View className="pb-2.5 pl-8">
-            <PillGroup
-              label="Stance"
-              options={['orthodox', 'southpaw']}
-              optionLabels={{ orthodox: 'Orthodox', southpaw: 'Southpaw' }}
-              value={settings.stance}
-              onChange={(stance) => updateSettings({ stance })}
-            />
-          </View>
-        </View>
+        <ChoiceRow
+          icon={Hash}
+          title="Callouts"
+          choices={CALLOUT_CHOICES}
+          value={settings.calloutStyle}
+          onChange={(calloutStyle) => updateSettings({ calloutStyle })}
+        />
+        <ChoiceRow
+          icon={Footprints}
+          title="Stance"
+          choices={STANCE_CHOICES}
+          value={settings.stance}
+          onChange={(stance) => updateSettings({ stance })}
+        />
       </RowGroup>
     </Section>
   );
