@@ -40,18 +40,30 @@ function restrictImports(files, patterns) {
   };
 }
 
+/** Matches a relative import that leaves the feature from `depth` directories below its root. */
+function createOutsideFeaturePattern(depth) {
+  return {
+    regex: `^(\\.\\./){${depth + 1}}`,
+    message: 'Use a path alias to import from outside the feature.',
+  };
+}
+
 function createFeatureConfigs(feature, layerIndex) {
-  const patterns = [
+  const layerPattern = {
+    regex: `^@features/(${FEATURE_LAYERS.slice(layerIndex).flat().join('|')})(/|$)`,
+    message: `${feature} is in layer ${layerIndex} and imports only from lower layers.`,
+  };
+  const listPatterns = (depth) => [
     FEATURE_INTERNALS_PATTERN,
-    { regex: '^\\.\\./\\.\\./', message: 'Use a path alias to import from outside the feature.' },
-    {
-      regex: `^@features/(${FEATURE_LAYERS.slice(layerIndex).flat().join('|')})(/|$)`,
-      message: `${feature} is in layer ${layerIndex} and imports only from lower layers.`,
-    },
+    layerPattern,
+    createOutsideFeaturePattern(depth),
   ];
+  const root = `src/features/${feature}`;
   return [
-    restrictImports([`src/features/${feature}/**/*.{ts,tsx}`], patterns),
-    restrictImports([`src/features/${feature}/domain/*.ts`], [...patterns, DOMAIN_PATTERN]),
+    restrictImports([`${root}/*.{ts,tsx}`], listPatterns(0)),
+    restrictImports([`${root}/*/*.{ts,tsx}`], listPatterns(1)),
+    restrictImports([`${root}/*/*/**/*.{ts,tsx}`], listPatterns(2)),
+    restrictImports([`${root}/domain/*.ts`], [...listPatterns(1), DOMAIN_PATTERN]),
   ];
 }
 

@@ -1,7 +1,7 @@
 import type { ScreenProps } from '@core/routes';
 import type { ReactNode } from 'react';
 
-import { CombinationBuilder } from '../components/combination-builder';
+import { CombinationBuilder } from '../components/builder/combination-builder';
 import { CombinationLoader } from '../components/combination-loader';
 
 export function CombinationBuilderScreen({ route }: ScreenProps<'CombinationBuilder'>): ReactNode {

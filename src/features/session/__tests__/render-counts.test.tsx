@@ -5,8 +5,8 @@ import { seekSession } from '@tests/session-helpers';
 import { Profiler, type ReactNode } from 'react';
 
 import { AppProviders } from '../../../startup/app-providers';
-import { Countdown } from '../components/countdown';
-import { SessionBody } from '../components/session-body';
+import { Countdown } from '../components/live/countdown';
+import { SessionBody } from '../components/live/session-body';
 import type { LiveSession } from '../live-session-store';
 import { createTestSession } from './session-test-support';
 

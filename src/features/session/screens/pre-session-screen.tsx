@@ -3,7 +3,7 @@ import { WorkoutLoader } from '@features/workouts';
 import { getCombinationsByRound } from '@features/workouts/domain';
 import type { ReactNode } from 'react';
 
-import { SessionSetup } from '../components/session-setup';
+import { SessionSetup } from '../components/setup/session-setup';
 
 export function PreSessionScreen({ route }: ScreenProps<'PreSession'>): ReactNode {
   return (

@@ -4,11 +4,11 @@ import { Screen } from '@shared/components';
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { Countdown } from '../components/countdown';
-import { EndSessionSheet } from '../components/end-session-sheet';
-import { SessionBody } from '../components/session-body';
-import { SessionControls } from '../components/session-controls';
-import { SessionHeader } from '../components/session-header';
+import { Countdown } from '../components/live/countdown';
+import { EndSessionSheet } from '../components/live/end-session-sheet';
+import { SessionBody } from '../components/live/session-body';
+import { SessionControls } from '../components/live/session-controls';
+import { SessionHeader } from '../components/live/session-header';
 import { usePhaseAppearance } from '../hooks/use-phase-appearance';
 import { useSessionState } from '../hooks/use-session-state';
 import { closeLiveSession, getLiveSession } from '../live-session-store';

@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { EmptyState, QueryView, Sheet } from '@shared/components';
 import { type ReactNode, useCallback, useState } from 'react';
 
-import { AddToWorkoutSheet } from '../components/add-to-workout-sheet';
+import { AddToWorkoutSheet } from '../components/add-to-workout/add-to-workout-sheet';
 import { useAdditionOptions } from '../hooks/use-addition-options';
 
 type Exit = { to: 'back' | 'paywall' } | { to: 'workout'; workoutId: string };

@@ -3,7 +3,7 @@ import { useCombinations } from '@features/combinations';
 import { QueryView, StackScreen } from '@shared/components';
 import type { ReactNode } from 'react';
 
-import { WorkoutEditor } from '../components/workout-editor';
+import { WorkoutEditor } from '../components/editor/workout-editor';
 import { WorkoutLoader } from '../components/workout-loader';
 
 function NewWorkoutEditor(): ReactNode {

@@ -1,0 +1,47 @@
+import { FOCUS_LABELS, FOCUSES, LEVEL_LABELS, LEVELS } from '@core/training';
+import { MultiPillGroup, PillGroup, Section, Text, NameField } from '@shared/components';
+import type { ReactNode } from 'react';
+import { Controller, useFormContext } from 'react-hook-form';
+
+import type { CombinationFormValues } from '../../domain';
+
+export function BuilderDetailsFields(): ReactNode {
+  const { control } = useFormContext<CombinationFormValues>();
+
+  return (
+    <>
+      <NameField placeholder="What do you call it?" />
+      <Section label="Level">
+        <Controller
+          control={control}
+          name="level"
+          render={({ field }) => (
+            <PillGroup
+              label="Level"
+              options={LEVELS}
+              optionLabels={LEVEL_LABELS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Section>
+      <Section label="Focus">
+        <Controller
+          control={control}
+          name="focusTags"
+          render={({ field }) => (
+            <MultiPillGroup
+              label="Focus"
+              options={FOCUSES}
+              optionLabels={FOCUS_LABELS}
+              values={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <Text variant="secondary">The Generator picks it more often for these.</Text>
+      </Section>
+    </>
+  );
+}

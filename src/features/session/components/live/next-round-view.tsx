@@ -1,0 +1,87 @@
+import { Button, Card, Text } from '@shared/components';
+import clamp from 'lodash/clamp';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useSessionState } from '../../hooks/use-session-state';
+import type { LiveSession } from '../../live-session-store';
+import { NextRoundRow } from './next-round-row';
+
+const VISIBLE_COMBINATION_COUNT = 3;
+/** The card without its rows, and Skip rest, at the default text size. */
+const RESERVED_HEIGHT = 202;
+const MIN_ROW_HEIGHT = 30;
+const MAX_ROW_HEIGHT = 66;
+
+interface NextRoundViewProps {
+  session: LiveSession;
+  availableHeight: number;
+}
+
+/** The next round's preview, in Get ready and Rest. */
+export function NextRoundView({ session, availableHeight }: NextRoundViewProps): ReactNode {
+  const { workout, combinationsByRound, calloutStyle } = session.snapshot;
+  const { fontScale } = useWindowDimensions();
+  const { phase, canSkipRest, isPreparing } = useSessionState(session, ({ display, playback }) => ({
+    phase: display.phase,
+    canSkipRest: display.canSkipRest,
+    isPreparing: playback.status === 'loading' && playback.elapsedMs === 0,
+  }));
+  const roundIndex = phase.kind === 'rest' ? phase.roundIndex + 1 : 0;
+  const combinations = combinationsByRound[roundIndex] ?? [];
+  const hiddenCount = combinations.length - VISIBLE_COMBINATION_COUNT;
+  const theme = workout.roundPlans[roundIndex]?.theme;
+  const isLastRound = roundIndex > 0 && roundIndex === workout.rounds - 1;
+  const rowHeight = clamp(
+    Math.floor((availableHeight - RESERVED_HEIGHT * fontScale) / VISIBLE_COMBINATION_COUNT),
+    MIN_ROW_HEIGHT,
+    MAX_ROW_HEIGHT,
+  );
+  const isCompact = rowHeight === MIN_ROW_HEIGHT;
+
+  return (
+    <View className="flex-1 justify-between gap-2">
+      <Card className={`shrink overflow-hidden ${isCompact ? 'gap-1 py-2' : 'mt-2 gap-2'}`}>
+        <View>
+          <View className="flex-row items-center justify-between">
+            <Text variant="heading" role="heading">
+              Up next
+            </Text>
+            <Text variant="label" maxFontSizeMultiplier={1.3}>
+              {isLastRound ? 'Last round' : `Round ${roundIndex + 1}`}
+            </Text>
+          </View>
+          {theme && !isCompact && (
+            <Text variant="secondary" numberOfLines={1}>
+              {theme}
+            </Text>
+          )}
+        </View>
+        {combinations.slice(0, VISIBLE_COMBINATION_COUNT).map((combination, combinationIndex) => (
+          <NextRoundRow
+            key={combinationIndex}
+            combination={combination}
+            calloutStyle={calloutStyle}
+            height={rowHeight}
+          />
+        ))}
+        {hiddenCount > 0 && (
+          <Text variant="secondary" maxFontSizeMultiplier={1.3}>
+            +{hiddenCount} more
+          </Text>
+        )}
+      </Card>
+      {isPreparing && <Button label="Preparing your trainer…" variant="plain" isBusy />}
+      {phase.kind === 'rest' && (
+        <Button
+          label="Skip rest"
+          icon={SkipForward}
+          variant="outline"
+          disabled={!canSkipRest}
+          onPress={session.skipRest}
+        />
+      )}
+    </View>
+  );
+}

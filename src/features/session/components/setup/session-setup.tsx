@@ -1,0 +1,104 @@
+import { useAppNavigation } from '@core/routes';
+import { DISCIPLINE_LABELS, LEVEL_LABELS } from '@core/training';
+import { useCampProgress } from '@features/camp';
+import type { Combination } from '@features/combinations/domain';
+import { useSettings } from '@features/settings';
+import { PremiumButton } from '@features/subscription';
+import { VoiceFallbackNotice } from '@features/voices';
+import { needsEdits, type Workout } from '@features/workouts/domain';
+import { Notice, StackScreen, Text } from '@shared/components';
+import { joinMetadata } from '@shared/format';
+import Ear from 'lucide-react-native/icons/ear';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import type { TimingOverrides } from '../../domain/start-rules';
+import { GetReadyField } from './get-ready-field';
+import { RoundList } from './round-list';
+import { SessionTiming } from './session-timing';
+import { SoundSettings } from './sound-settings';
+import { StartFooter } from './start-footer';
+
+interface SessionSetupProps {
+  workout: Workout;
+  combinationsByRound: Combination[][];
+}
+
+/** Pre-session for a workout that has loaded. */
+export function SessionSetup({
+  workout: storedWorkout,
+  combinationsByRound,
+}: SessionSetupProps): ReactNode {
+  const navigation = useAppNavigation();
+  const [encouragement, setEncouragement] = useState(useSettings().encouragement);
+  const [overrides, setOverrides] = useState<TimingOverrides>({});
+  const workout = { ...storedWorkout, ...overrides };
+  const lockedCampSession = useCampProgress(workout.discipline).data?.sessions.find(
+    ({ id, status }) => id === workout.id && status === 'locked',
+  );
+
+  const editButton = (workout.kind === 'saved' || workout.kind === 'structured') && (
+    <PremiumButton
+      label="Edit workout"
+      icon={Pencil}
+      variant="outline"
+      size="small"
+      onPress={() => navigation.navigate('WorkoutEditor', { workoutId: workout.id })}
+    />
+  );
+  const footer = (
+    <StartFooter
+      request={{ workout, combinationsByRound, encouragement }}
+      isDisabled={needsEdits(workout) || lockedCampSession !== undefined}
+    />
+  );
+
+  return (
+    <StackScreen accessory={editButton} footer={footer}>
+      <View className="gap-1 pt-1">
+        <Text variant="label" color="accent">
+          {joinMetadata(DISCIPLINE_LABELS[workout.discipline], LEVEL_LABELS[workout.level])}
+        </Text>
+        <Text variant="title" role="heading">
+          {workout.name}
+        </Text>
+        {workout.purpose && <Text color="textSecondary">{workout.purpose}</Text>}
+      </View>
+      {needsEdits(workout) && (
+        <Notice
+          tone="warning"
+          title="Needs edits"
+          message="A round has no combinations. Add one to start this workout."
+        />
+      )}
+      {lockedCampSession && (
+        <Notice
+          tone="warning"
+          icon={Lock}
+          title="This session is locked"
+          message={`Complete session ${lockedCampSession.order - 1} of the camp to open it.`}
+        />
+      )}
+      <VoiceFallbackNotice />
+      <SessionTiming
+        workout={workout}
+        onChange={(changes) => setOverrides({ ...overrides, ...changes })}
+      />
+      <Notice
+        icon={Ear}
+        title="Throw each strike as it’s called"
+        message="Music on first, then phone down."
+      />
+      <SoundSettings
+        sampleStrikes={combinationsByRound.flat()[0]?.strikes}
+        tempo={workout.tempo}
+        encouragement={encouragement}
+        onChangeEncouragement={setEncouragement}
+      />
+      <GetReadyField />
+      <RoundList workout={workout} combinationsByRound={combinationsByRound} />
+    </StackScreen>
+  );
+}
