@@ -1,3 +1,4 @@
+import { useDoubleTapGuard } from '@shared/hooks';
 import { useAppNavigation } from '@core/routes';
 import { Button } from '@shared/components';
 import Pause from 'lucide-react-native/icons/pause';
@@ -6,7 +7,6 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useDoubleTapGuard } from '../../hooks/use-double-tap-guard';
 import { useSessionState } from '../../hooks/use-session-state';
 import type { LiveSession } from '../../live-session-store';
 
