@@ -1,5 +1,3 @@
-import once from 'lodash/once';
-
 type SqlParameters = (string | number | null)[];
 
 /** The subset of expo-sqlite's `SQLiteDatabase` that repositories use. */
@@ -35,12 +33,17 @@ async function executeTransaction<Result>(
 
 /** Serializes all access to one connection, because overlapping transactions corrupt each other. */
 export function createDatabase(openConnection: () => Promise<SqlExecutor>): Database {
-  const getConnection = once(async () => {
+  let cachedConnection: SqlExecutor | undefined;
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  /** A failure is not cached, so the next task tries to open the connection again. */
+  async function getConnection(): Promise<SqlExecutor> {
+    if (cachedConnection) return cachedConnection;
     const connection = await openConnection();
     await connection.execAsync('PRAGMA foreign_keys = ON');
+    cachedConnection = connection;
     return connection;
-  });
-  let queueTail: Promise<unknown> = Promise.resolve();
+  }
 
   function enqueueTask<Result>(task: DatabaseTask<Result>): Promise<Result> {
     const result = queueTail.then(getConnection).then(task);

@@ -1,3 +1,4 @@
+import { createDatabase } from '../database';
 import { createEmptyDatabase } from '@tests/create-test-database';
 
 async function createNumbersDatabase() {
@@ -35,4 +36,13 @@ it('enables foreign keys', async () => {
   const database = await createEmptyDatabase();
 
   expect(await database.getFirstAsync('PRAGMA foreign_keys', [])).toEqual({ foreign_keys: 1 });
+});
+
+it('opens the connection again after a failed attempt', async () => {
+  const openConnection = jest.fn(createEmptyDatabase);
+  openConnection.mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
+  const database = createDatabase(openConnection);
+  await expect(database.execAsync('SELECT 1')).rejects.toThrow('SQLITE_CANTOPEN');
+
+  expect(await database.getFirstAsync('SELECT 1 AS value', [])).toEqual({ value: 1 });
 });
