@@ -58,7 +58,10 @@ async function commitPack(
   if (previousPath && isNewPath) fileStore.deleteFile(getPackLocation(previousPath));
 }
 
-/** Installs or updates `voice`. On any failure the device keeps exactly what it had before. */
+/**
+ * Installs or updates `voice`. After a failure or a cancellation it rejects, and the installed packs
+ * are unchanged.
+ */
 export async function installVoice(
   services: VoiceServices,
   voice: CatalogVoice,
@@ -75,8 +78,8 @@ export async function installVoice(
       throw new InstallError('network', error);
     });
     await verifyPack(services, temporaryLocation, voice.checksum, bundledPack);
-    // Cancellation can arrive after the last byte.
-    if (options.signal.aborted) return;
+    // A cancellation after the last byte has the same result as an aborted download.
+    if (options.signal.aborted) throw new InstallError('network');
     await commitPack(services, temporaryLocation, voice);
   } finally {
     fileStore.deleteFile(temporaryLocation);

@@ -1,5 +1,5 @@
 import { getSettings, saveSettings } from '@features/settings';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestServices, type TestServices } from '@tests/create-test-services';
 import { fakeDevice, getFakePlayer } from '@tests/expo-audio-fake';
 import { advanceTime, flushUpdates, pressControl, renderRoute } from '@tests/render-app';
@@ -80,6 +80,23 @@ it('shows progress, and no error after a cancellation', async () => {
 
   expect(screen.getByText('Not downloaded')).toBeVisible();
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('does not select a voice whose download is cancelled during verification', async () => {
+  jest
+    .spyOn(services.fileStore, 'getChecksum')
+    .mockImplementation(
+      () => new Promise((resolve) => setTimeout(() => resolve(NINA.voice.checksum), 5000)),
+    );
+  await renderPicker();
+  await pressControl('Download Nina');
+  await waitFor(() => expect(services.fileStore.getChecksum).toHaveBeenCalled());
+
+  await pressControl('Cancel downloading Nina');
+  await advanceTime(5000);
+  await screen.findByText('Not downloaded');
+
+  expect(await getSettings(services.database)).toMatchObject({ voiceId: 'default' });
 });
 
 it('keeps the default voice, and says so, when a download fails', async () => {
