@@ -173,6 +173,15 @@ describe('a sample', () => {
     expect(screen.getByText('Couldn’t play the sample')).toBeOnTheScreen();
   });
 
+  it('reports a player error', async () => {
+    await pressControl('Play sample of Marcus');
+
+    getFakePlayer().emitStatus('Decoder failed');
+    await flushUpdates();
+
+    expect(services.crashReporter.recordError.mock.calls).toEqual([['audio', expect.any(Error)]]);
+  });
+
   it('stops the previous sample', async () => {
     await pressControl('Play sample of Marcus');
 

@@ -25,15 +25,18 @@ export function useVoiceSample(): VoiceSample {
     if (!sampledVoice) return;
     const controller = new AbortController();
     const { signal } = controller;
+    const isInstalled = sampledVoice.pack !== undefined;
     let player: AudioPlayer | undefined;
 
-    function handleFailure(): void {
+    function handleFailure(error: unknown): void {
       if (signal.aborted) return;
+      // The sample of a voice that is not installed is expected to fail offline.
+      if (isInstalled) services.crashReporter.recordError('audio', error);
       setSampledVoice(null);
       showToast({
         tone: 'error',
         title: 'Couldn’t play the sample',
-        message: sampledVoice?.pack
+        message: isInstalled
           ? 'Try again in a moment.'
           : 'Check your connection and try again.',
       });
@@ -43,7 +46,7 @@ export function useVoiceSample(): VoiceSample {
       const sample = await loadSample(services, voice, signal);
       if (signal.aborted) return;
       player = await services.createAudioPlayer(writeSampleFile(services, sample), (event) => {
-        if (event.error) handleFailure();
+        if (event.error) handleFailure(new Error(event.error));
         else if (event.didJustFinish) setSampledVoice(null);
       });
       if (signal.aborted) return player.release();
