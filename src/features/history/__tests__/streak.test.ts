@@ -73,6 +73,14 @@ it('keeps the streak after travel to a zone where it is still the previous week'
   expect(await getStreak('2027-01-10')).toBe(2);
 });
 
+it('ignores a session that an incorrect clock dated in the future', async () => {
+  await recordSession('2028-01-04T10:00');
+  await recordSession('2027-01-04T10:00');
+  await recordSession('2027-01-11T10:00');
+
+  expect(await getStreak('2027-01-11')).toBe(2);
+});
+
 it('lists seven dates for a week in which midnight is skipped', () => {
   setTimeZone('America/Santiago');
 

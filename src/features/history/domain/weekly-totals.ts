@@ -15,9 +15,13 @@ export interface WeeklyTotals {
  * week cannot break a streak until it has ended.
  */
 export function countStreakWeeks(weeks: readonly WeeklyTotals[], today: string): number {
-  const completedWeeks = weeks.filter((week) => week.completedCount > 0);
+  const currentWeekIndex = getWeekIndex(today);
+  // Travel can put a record in the next week. A later one was recorded with an incorrect clock.
+  const completedWeeks = weeks.filter(
+    (week) => week.completedCount > 0 && week.weekIndex <= currentWeekIndex + 1,
+  );
   const latestWeek = completedWeeks[0];
-  if (!latestWeek || latestWeek.weekIndex < getWeekIndex(today) - 1) return 0;
+  if (!latestWeek || latestWeek.weekIndex < currentWeekIndex - 1) return 0;
 
   return takeWhile(
     completedWeeks,
