@@ -3,7 +3,7 @@ import { useState } from 'react';
 export interface PromptCallbacks<Value> {
   /** Called after the sheet has left the screen, so it may navigate or open another sheet. */
   onConfirm: (value: Value) => void;
-  /** Called after any answer, before `onConfirm`. The parent unmounts the sheet here. */
+  /** Called after every dismissal, before `onConfirm`. The parent unmounts the sheet here. */
   onClose: () => void;
 }
 
@@ -12,24 +12,27 @@ interface PromptSheet<Value> {
   confirmValue: (value: Value) => void;
 }
 
-/** The state of a `Sheet` that opens when it is mounted and asks for one value. */
+/**
+ * The state of a `Sheet` that opens when it is mounted and prompts for one value. The first result
+ * is final, because the buttons still receive taps while the sheet slides down.
+ */
 export function usePromptSheet<Value>({
   onConfirm,
   onClose,
 }: PromptCallbacks<Value>): PromptSheet<Value> {
-  const [answer, setAnswer] = useState<{ value: Value } | 'cancel' | null>(null);
+  const [result, setResult] = useState<{ value: Value } | 'cancel' | null>(null);
 
   function handleDismissed(): void {
     onClose();
-    if (answer && answer !== 'cancel') onConfirm(answer.value);
+    if (result && result !== 'cancel') onConfirm(result.value);
   }
 
   return {
     sheetProps: {
-      isOpen: answer === null,
-      onClose: () => setAnswer('cancel'),
+      isOpen: result === null,
+      onClose: () => setResult((firstResult) => firstResult ?? 'cancel'),
       onDismissed: handleDismissed,
     },
-    confirmValue: (value) => setAnswer({ value }),
+    confirmValue: (value) => setResult((firstResult) => firstResult ?? { value }),
   };
 }
