@@ -1,4 +1,4 @@
-import { formatStrikeDetails, getSignatureStrike, getStrike, getTechniqueNote } from '../domain';
+import { formatStrikeDetails, getSignatureStrike, getStrike, getTechniqueNote, getFinishingStrike } from '../domain';
 
 it('rejects a code that is not in the catalogue', () => {
   expect(() => getStrike('headbutt')).toThrow('Strike code "headbutt" is not in the catalogue');
@@ -28,4 +28,12 @@ it.each([
   [[], undefined],
 ])('represents %j by %s', (strikeCodes, expectedCode) => {
   expect(getSignatureStrike(strikeCodes)).toBe(expectedCode);
+});
+
+it('takes the last attack as the finishing strike, not the exit after it', () => {
+  expect(getFinishingStrike(['jab', 'slip_inside', 'lead_body_hook', 'pivot'])).toBe('lead_body_hook');
+});
+
+it('takes the last strike as the finishing strike when there is no attack', () => {
+  expect(getFinishingStrike(['slip', 'roll'])).toBe('roll');
 });

@@ -1,3 +1,4 @@
+export { getFinishingStrike } from './finishing-strike';
 export { getSignatureStrike } from './signature-strike';
 export {
   getStrike,

@@ -1,12 +1,7 @@
 import { BUNDLED_COMBINATIONS, type Combination } from '@features/combinations/domain';
 import { buildCombination } from '@tests/factories';
 
-import {
-  createDrillWorkout,
-  getCombinationsByRound,
-  getFinishingStrike,
-  workoutDraftSchema,
-} from '../domain';
+import { createDrillWorkout, getCombinationsByRound, workoutDraftSchema } from '../domain';
 
 const TARGET = buildCombination({
   level: 'intermediate',
@@ -17,14 +12,6 @@ function listRounds(target: Combination) {
   const library = [...BUNDLED_COMBINATIONS, target];
   return getCombinationsByRound(createDrillWorkout(target, library).roundPlans, library);
 }
-
-it('takes the last attack as the finishing strike, not the exit after it', () => {
-  expect(getFinishingStrike(TARGET.strikes)).toBe('lead_body_hook');
-});
-
-it('takes the last strike of a combination that has only defenses', () => {
-  expect(getFinishingStrike(['slip', 'roll'])).toBe('roll');
-});
 
 it('opens with two-strike combinations', () => {
   expect(listRounds(TARGET)[0]!.map(({ strikes }) => strikes.length)).toEqual([2, 2, 2]);

@@ -1,8 +1,7 @@
 import { LEVELS } from '@core/training';
 import type { Combination } from '@features/combinations/domain';
-import { getStrike, type StrikeCode } from '@features/strikes/domain';
+import { getStrike, type StrikeCode, getFinishingStrike } from '@features/strikes/domain';
 import difference from 'lodash/difference';
-import findLast from 'lodash/findLast';
 import intersection from 'lodash/intersection';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
@@ -13,14 +12,6 @@ import type { RoundPlan, Workout } from './workout';
 const COMBINATIONS_PER_ROUND = 3;
 const WARM_UP_STRIKE_COUNT = 2;
 const DRILL_TIMING = { workSec: 120, restSec: 45, pace: 'medium', tempo: 1 } as const;
-
-/** Returns the strike that a combination sets up: its last attack, ignoring any exit after it. */
-export function getFinishingStrike(strikeCodes: readonly StrikeCode[]): StrikeCode {
-  const strikeCode =
-    findLast(strikeCodes, (code) => getStrike(code).movement !== 'defense') ?? strikeCodes.at(-1);
-  if (!strikeCode) throw new RangeError('strikeCodes is empty');
-  return strikeCode;
-}
 
 function listStrikesAndPairs(strikeCodes: readonly StrikeCode[]): string[] {
   const adjacentPairs = strikeCodes.slice(1).map((code, index) => `${strikeCodes[index]} ${code}`);

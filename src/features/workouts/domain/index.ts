@@ -7,7 +7,7 @@ export {
   type RoundStatus,
 } from './add-to-workout';
 export { BUNDLED_WORKOUTS, createBundledWorkout, type WorkoutContent } from './bundled-workouts';
-export { createDrillWorkout, getFinishingStrike } from './drill-workout';
+export { createDrillWorkout } from './drill-workout';
 export { createSavedCopy } from './saved-copy';
 export {
   TIMING_FIELD_NAMES,
