@@ -16,6 +16,10 @@ export const LEVEL_LABELS: Record<Level, string> = {
   advanced: 'Advanced',
 };
 
+export function isAtOrBelowLevel(level: Level, maxLevel: Level): boolean {
+  return LEVELS.indexOf(level) <= LEVELS.indexOf(maxLevel);
+}
+
 export const FOCUSES = ['power', 'speed', 'defense', 'conditioning', 'footwork'] as const;
 export type Focus = (typeof FOCUSES)[number];
 export const FOCUS_LABELS: Record<Focus, string> = {

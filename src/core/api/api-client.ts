@@ -7,6 +7,7 @@ const REQUEST_TIMEOUT_MS = 8000;
 
 export type ApiClient = Client<paths>;
 export type ApiSchemas = components['schemas'];
+export type AuthHeaders = Record<'Authorization', string>;
 
 interface ApiResult<Data> {
   data?: Data;
@@ -34,7 +35,7 @@ export function createApiClient(baseUrl: string): ApiClient {
   return createClient<paths>({ baseUrl, fetch: fetchWithTimeout });
 }
 
-export function createAuthHeaders(token: string): Record<string, string> {
+export function createAuthHeaders(token: string): AuthHeaders {
   return { Authorization: `Bearer ${token}` };
 }
 

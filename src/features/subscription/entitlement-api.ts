@@ -1,7 +1,5 @@
-import { type ApiClient, ApiError, readResponse } from '@core/api';
+import { type ApiClient, ApiError, readResponse, type AuthHeaders } from '@core/api';
 import type { Entitlement, PurchaseProof } from '@core/billing';
-
-type AuthHeaders = Record<string, string>;
 
 export async function fetchAccountEntitlement(
   api: ApiClient,

@@ -1,4 +1,4 @@
-import { ApiError, createAuthHeaders } from '@core/api';
+import { ApiError, createAuthHeaders, type AuthHeaders } from '@core/api';
 import { useServices } from '@core/services';
 import { useShowToast } from '@shared/components';
 
@@ -7,7 +7,7 @@ import { useSetAccount } from './use-account';
 
 type RequestAsAccount = <Result>(
   account: Account,
-  sendRequest: (headers: ReturnType<typeof createAuthHeaders>) => Promise<Result>,
+  sendRequest: (headers: AuthHeaders) => Promise<Result>,
 ) => Promise<Result>;
 
 /** Returns a function that sends an authenticated request, and signs out if its token is revoked. */

@@ -1,15 +1,10 @@
+import type { QueryState } from '@core/query';
 import type { Discipline } from '@core/training';
 import { useCampSessionTotals } from '@features/history';
 
 import { type CampProgress, getCampProgress } from '../domain';
 
-interface CampProgressQuery {
-  data: CampProgress | undefined;
-  isError: boolean;
-  refetch: () => unknown;
-}
-
-export function useCampProgress(discipline: Discipline): CampProgressQuery {
+export function useCampProgress(discipline: Discipline): QueryState<CampProgress> {
   const { data: totals, isError, refetch } = useCampSessionTotals();
   return { data: totals && getCampProgress(discipline, totals), isError, refetch };
 }

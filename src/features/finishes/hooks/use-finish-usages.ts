@@ -1,16 +1,16 @@
+import type { QueryState } from '@core/query';
 import { useWorkouts } from '@features/workouts';
 import { findRoundIndexes, type Workout } from '@features/workouts/domain';
 
 import type { Finish } from '../domain';
 
-interface FinishUsagesQuery {
-  data: { workout: Workout; roundIndexes: number[] }[] | undefined;
-  isError: boolean;
-  refetch: () => unknown;
+interface FinishUsage {
+  workout: Workout;
+  roundIndexes: number[];
 }
 
 /** Returns the saved workouts that include the finish's adaptation, and in which rounds. */
-export function useFinishUsages({ adaptation }: Finish): FinishUsagesQuery {
+export function useFinishUsages({ adaptation }: Finish): QueryState<FinishUsage[]> {
   const { data: workouts, isError, refetch } = useWorkouts('saved');
   const data = workouts?.flatMap((workout) => {
     const roundIndexes = findRoundIndexes(workout, adaptation.id, 'included');

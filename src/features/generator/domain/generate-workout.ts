@@ -1,4 +1,4 @@
-import { DISCIPLINE_LABELS, FOCUS_LABELS, LEVELS } from '@core/training';
+import { DISCIPLINE_LABELS, FOCUS_LABELS, isAtOrBelowLevel } from '@core/training';
 import type { Combination } from '@features/combinations/domain';
 import type { GeneratorOptions } from '@features/settings/domain';
 import type { WorkoutDraft } from '@features/workouts/domain';
@@ -16,10 +16,9 @@ export function listCandidates(
   library: readonly Combination[],
   { discipline, level }: Pick<GeneratorOptions, 'discipline' | 'level'>,
 ): Combination[] {
-  const allowedLevels = LEVELS.slice(0, LEVELS.indexOf(level) + 1);
   const candidates = library.filter(
     (combination) =>
-      combination.discipline === discipline && allowedLevels.includes(combination.level),
+      combination.discipline === discipline && isAtOrBelowLevel(combination.level, level),
   );
   return sortBy(candidates, ({ strikes }) => strikes.length);
 }

@@ -1,4 +1,4 @@
-import { LEVELS } from '@core/training';
+import { isAtOrBelowLevel } from '@core/training';
 import type { Combination } from '@features/combinations/domain';
 import { getStrike, type StrikeCode, getFinishingStrike } from '@features/strikes/domain';
 import difference from 'lodash/difference';
@@ -37,7 +37,7 @@ function canPrecede(candidate: Combination, target: Combination): boolean {
     candidate.discipline === target.discipline &&
     candidate.source === 'bundled' &&
     candidate.finishId === null &&
-    LEVELS.indexOf(candidate.level) <= LEVELS.indexOf(target.level) &&
+    isAtOrBelowLevel(candidate.level, target.level) &&
     candidate.strikes.length <= Math.max(target.strikes.length, WARM_UP_STRIKE_COUNT + 1) &&
     !isEqual(candidate.strikes, target.strikes)
   );
