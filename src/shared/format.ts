@@ -11,8 +11,8 @@ export function formatDuration(totalSec: number): string {
 }
 
 /** Formats a count with its noun: `1 round`, `3 rounds`. */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return count === 1 ? `1 ${noun}` : `${count} ${noun}s`;
 }
 
 /** Joins the parts of a metadata line: `Boxing · 3 rounds`. */

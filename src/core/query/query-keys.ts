@@ -5,7 +5,6 @@ export const QUERY_KEYS = {
   /** Also covers camp progress and achievements, which change only when a session is recorded. */
   history: ['history'],
   safetyNotice: ['safetyNotice'],
-  session: ['session'],
   settings: ['settings'],
   startup: ['startup'],
   subscription: ['subscription'],

@@ -9,14 +9,10 @@ import {
 import { assertPremium, PremiumRequiredError } from '../premium-gate';
 import { invalidatePremiumStatus } from './use-premium-status';
 
-interface PremiumMutationOptions<Data, Variables> extends UseMutationOptions<
-  Data,
-  Error,
-  Variables
-> {
+interface PremiumMutationOptions<Data, Variables> extends Omit<UseMutationOptions<Data, Error, Variables>, 'meta'> {
   mutationFn: (variables: Variables) => Promise<Data>;
-  /** Lets one call through without Premium, such as the first Starter Workout. */
-  isExempt?: (variables: Variables) => boolean | Promise<boolean>;
+  /** Skips the Premium check, such as for the first Starter Workout. */
+  isExempt?: () => boolean | Promise<boolean>;
   /** Replaces the navigation to the Paywall, for a caller that must dismiss a sheet first. */
   onPremiumRequired?: () => void;
 }
@@ -30,7 +26,6 @@ export function usePremiumMutation<Data, Variables = void>({
   isExempt,
   onPremiumRequired,
   onError,
-  meta: { errorCategory = 'database' } = {},
   ...options
 }: PremiumMutationOptions<Data, Variables>): UseMutationResult<Data, Error, Variables> {
   const services = useServices();
@@ -38,9 +33,10 @@ export function usePremiumMutation<Data, Variables = void>({
 
   const mutation = useMutation({
     ...options,
+    // `onError` reports instead of the mutation cache, which cannot exclude a refusal.
     meta: { errorCategory: null },
     mutationFn: async (variables: Variables) => {
-      if (!(await isExempt?.(variables))) await assertPremium(services);
+      if (!(await isExempt?.())) await assertPremium(services);
       return mutationFn(variables);
     },
     onError: async (error, variables, onMutateResult, context): Promise<void> => {
@@ -51,7 +47,7 @@ export function usePremiumMutation<Data, Variables = void>({
         else navigation.navigate('Paywall');
         return;
       }
-      if (errorCategory) services.crashReporter.recordError(errorCategory, error);
+      services.crashReporter.recordError('database', error);
       await onError?.(error, variables, onMutateResult, context);
     },
   });
