@@ -42,6 +42,11 @@ export function buildWorkout(
   };
 }
 
+/** Returns the rounds in the form that `buildWorkout` takes. */
+export function getCombinationIdsByRound({ roundPlans }: Workout) {
+  return roundPlans.map(({ combinationIds }) => combinationIds);
+}
+
 export function buildSessionRecord(overrides: Partial<SessionRecord> = {}): SessionRecord {
   const startedAt = overrides.startedAt ?? Date.now();
   return {

@@ -1,3 +1,4 @@
+import { getCombinationIdsByRound } from './factories';
 import { listWorkouts } from '@features/workouts';
 
 import type { TestServices } from './create-test-services';
@@ -17,5 +18,5 @@ export async function addToRound(roundNumber: number) {
 /** Returns the combination ids by round of each saved workout. */
 export async function listSavedRounds({ database }: TestServices) {
   const workouts = await listWorkouts(database, 'saved');
-  return workouts.map(({ roundPlans }) => roundPlans.map(({ combinationIds }) => combinationIds));
+  return workouts.map(getCombinationIdsByRound);
 }

@@ -1,5 +1,4 @@
 import 'react-native-gesture-handler/jestSetup';
-import './mock-auto-scroll';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setUpTests } from 'react-native-reanimated';
@@ -15,6 +14,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-audio', () => jest.requireActual('./expo-audio-fake'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// Scrolling during a drag needs a native scroll node and a frame loop, and Jest has neither.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useScrollViewOffset: jest.fn().mockReturnValue({ value: 0 }),
+  useFrameCallback: jest.fn().mockReturnValue({ setActive: jest.fn() }),
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

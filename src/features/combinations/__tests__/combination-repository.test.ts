@@ -2,7 +2,7 @@ import type { Database } from '@core/database';
 import type { Workout } from '@features/workouts/domain';
 import { findWorkout, upsertWorkouts } from '@features/workouts/workout-repository';
 import { createTestDatabase } from '@tests/create-test-database';
-import { buildCombination, buildWorkout } from '@tests/factories';
+import { buildCombination, buildWorkout, getCombinationIdsByRound } from '@tests/factories';
 
 import {
   deleteCombination,
@@ -22,9 +22,9 @@ async function createPopulatedDatabase(workouts: Workout[] = []) {
   return database;
 }
 
-async function getCombinationIdsByRound(database: Database, workoutId = 'test-workout') {
-  const workout = await findWorkout(database, workoutId);
-  return workout!.roundPlans.map(({ combinationIds }) => combinationIds);
+async function readStoredRounds(database: Database) {
+  const workout = await findWorkout(database, 'test-workout');
+  return getCombinationIdsByRound(workout!);
 }
 
 describe('saveCombination', () => {
@@ -66,7 +66,7 @@ describe('saveCombination', () => {
 
       await saveCombination(database, { ...userCombination, discipline: 'muay_thai' });
 
-      expect(await getCombinationIdsByRound(database)).toEqual([expectedIds]);
+      expect(await readStoredRounds(database)).toEqual([expectedIds]);
     },
   );
 });
@@ -77,7 +77,7 @@ describe('deleteCombination', () => {
 
     await deleteCombination(database, 'user');
 
-    expect(await getCombinationIdsByRound(database)).toEqual([['bundled'], []]);
+    expect(await readStoredRounds(database)).toEqual([['bundled'], []]);
   });
 
   it('leaves a bundled combination in place', async () => {

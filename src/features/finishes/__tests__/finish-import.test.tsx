@@ -1,7 +1,7 @@
 import { BUNDLED_WORKOUTS } from '@features/workouts/domain';
 import { act, screen } from '@testing-library/react-native';
 import { createTestServices } from '@tests/create-test-services';
-import { buildWorkout } from '@tests/factories';
+import { buildWorkout, getCombinationIdsByRound } from '@tests/factories';
 import { FINISH_COMPATIBILITY_CASES } from '@tests/finish-compatibility-cases';
 import { addToRound, listSavedRounds, openImportSheet } from '@tests/finish-helpers';
 import { pressControl } from '@tests/render-app';
@@ -82,16 +82,16 @@ it('reverts the import on Undo', async () => {
 });
 
 it('imports into a saved copy of a structured workout', async () => {
-  const { name, roundPlans } = BUNDLED_WORKOUTS.find(
+  const workout = BUNDLED_WORKOUTS.find(
     ({ kind, discipline }) => kind === 'structured' && discipline === 'boxing',
   )!;
   const services = await createServicesWithWorkouts([]);
   await openImportSheet(services, FINISH.id);
 
-  await pressControl(new RegExp(`^${name},`), 'radio');
+  await pressControl(new RegExp(`^${workout.name},`), 'radio');
   await addToRound(1);
 
-  const [firstRound, ...laterRounds] = roundPlans.map(({ combinationIds }) => combinationIds);
+  const [firstRound, ...laterRounds] = getCombinationIdsByRound(workout);
   expect(await listSavedRounds(services)).toEqual([
     [[ADAPTATION_ID, ...firstRound!], ...laterRounds],
   ]);

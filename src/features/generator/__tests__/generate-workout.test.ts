@@ -1,10 +1,9 @@
-import { readFileSync } from 'node:fs';
+import { defaultVoicePack } from '@tests/timeline-factories';
 
 import { DISCIPLINES, type Focus, FOCUSES, LEVELS, PACES } from '@core/training';
 import { BUNDLED_COMBINATIONS } from '@features/combinations/domain';
 import { countCalledCombinations } from '@features/playback/domain';
 import { DEFAULT_SETTINGS, type GeneratorOptions } from '@features/settings/domain';
-import { parseVoicePack } from '@features/voices/domain';
 import { getCombinationsByRound, workoutDraftSchema } from '@features/workouts/domain';
 import { buildCombination } from '@tests/factories';
 import fc from 'fast-check';
@@ -23,7 +22,7 @@ jest.mock('lodash/shuffle', () => {
   return jest.requireActual<LoDashStatic>('lodash').runInContext({ Math: seededMath }).shuffle;
 });
 
-const voicePack = parseVoicePack(readFileSync('assets/voices/default.zip'));
+const CALLOUT_OPTIONS = { voicePack: defaultVoicePack, calloutStyle: 'names' } as const;
 
 const optionsArbitrary = fc.record<GeneratorOptions>({
   discipline: fc.constantFrom(...DISCIPLINES),
@@ -45,7 +44,7 @@ function createContext(
     options,
     candidates: listCandidates(library, options),
     countCalledCombinations: (round) =>
-      countCalledCombinations({ ...round, voicePack, calloutStyle: 'names' }),
+      countCalledCombinations({ ...round, ...CALLOUT_OPTIONS }),
   };
 }
 
@@ -91,7 +90,7 @@ describe('for any options', () => {
         const combinations = round.map(({ strikes }) => strikes);
 
         expect(
-          countCalledCombinations({ ...options, combinations, voicePack, calloutStyle: 'names' }),
+          countCalledCombinations({ ...options, combinations, ...CALLOUT_OPTIONS }),
         ).toBe(round.length);
       }
     });

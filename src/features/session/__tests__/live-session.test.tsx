@@ -9,7 +9,7 @@ import { impactAsync, notificationAsync } from 'expo-haptics';
 import { listCheckpoints } from '../checkpoint-repository';
 import { INITIAL_PROGRESS } from '../domain/session-progress';
 import { recordSession } from '../record-session';
-import { buildSnapshot, createTestSession } from './session-test-support';
+import { buildSnapshot, createTestSession } from './session-fixtures';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -8,7 +8,7 @@ import { AppProviders } from '../../../startup/app-providers';
 import { Countdown } from '../components/live/countdown';
 import { SessionBody } from '../components/live/session-body';
 import type { LiveSession } from '../live-session-store';
-import { createTestSession } from './session-test-support';
+import { createTestSession } from './session-fixtures';
 
 /** `act` batches renders, so time advances in steps shorter than any strike. */
 const STEP_MS = 50;

@@ -8,7 +8,7 @@ import fc from 'fast-check';
 import { listCheckpoints } from '../checkpoint-repository';
 import type { LiveSession, LiveSessionState } from '../live-session-store';
 import { recoverSession } from '../recover-session';
-import { buildSnapshot, createTestSession } from './session-test-support';
+import { buildSnapshot, createTestSession } from './session-fixtures';
 
 const ACTIONS = [
   'wait',

@@ -12,13 +12,13 @@ import {
   startSession,
 } from '@tests/session-helpers';
 
-import { createServicesWithWorkout } from './session-test-support';
+import { createSessionServices } from './session-fixtures';
 
 const TRACK_FILE = { directory: 'cache', name: 'track.wav' } as const;
 
 /** Kills the process 22 s into round 2 of 3, 2 s after a checkpoint. */
 async function killInSecondRound() {
-  const services = await createServicesWithWorkout();
+  const services = await createSessionServices();
   await renderRoute(services, 'PreSession', { workoutId: 'test-workout' });
   await startSession();
   await seekSession(120);
@@ -90,7 +90,7 @@ it('completes although Premium lapsed and the workout was deleted', async () => 
 });
 
 it('deletes the track file that a killed process left', async () => {
-  const services = await createServicesWithWorkout();
+  const services = await createSessionServices();
   services.fileStore.createFile(TRACK_FILE).close();
 
   await relaunchApp(services);

@@ -1,7 +1,7 @@
 import type { Database } from '@core/database';
 import { upsertCombinations } from '@features/combinations/combination-repository';
 import { createTestDatabase } from '@tests/create-test-database';
-import { buildCombination, buildWorkout } from '@tests/factories';
+import { buildCombination, buildWorkout, getCombinationIdsByRound } from '@tests/factories';
 import { FINISH_COMPATIBILITY_CASES } from '@tests/finish-compatibility-cases';
 import partition from 'lodash/partition';
 import times from 'lodash/times';
@@ -46,9 +46,9 @@ function addNewWorkout() {
   return addDrillWorkout(database, { combination: ADAPTATION, drillWorkout }, WRITE_FIELDS);
 }
 
-async function readRounds() {
+async function readStoredRounds() {
   const workout = await findWorkout(database, 'test-workout');
-  return workout?.roundPlans.map(({ combinationIds }) => combinationIds);
+  return getCombinationIdsByRound(workout!);
 }
 
 describe('a saved workout', () => {
@@ -59,7 +59,7 @@ describe('a saved workout', () => {
 
       await addCombination([0], { ...ADAPTATION, discipline: finishDiscipline });
 
-      expect(await readRounds()).toEqual([['adaptation', 'a']]);
+      expect(await readStoredRounds()).toEqual([['adaptation', 'a']]);
     },
   );
 
@@ -71,7 +71,7 @@ describe('a saved workout', () => {
       const addition = addCombination([0], { ...ADAPTATION, discipline: finishDiscipline });
 
       await expect(addition).rejects.toThrow('incompatible');
-      expect(await readRounds()).toEqual([['a']]);
+      expect(await readStoredRounds()).toEqual([['a']]);
     },
   );
 
@@ -80,7 +80,7 @@ describe('a saved workout', () => {
 
     await addCombination([2, 0]);
 
-    expect(await readRounds()).toEqual([['adaptation', 'a'], ['a'], ['adaptation', 'a']]);
+    expect(await readStoredRounds()).toEqual([['adaptation', 'a'], ['a'], ['adaptation', 'a']]);
   });
 
   it('gets an ordinary combination last', async () => {
@@ -88,7 +88,7 @@ describe('a saved workout', () => {
 
     await addCombination([0], ORDINARY_COMBINATION);
 
-    expect(await readRounds()).toEqual([['a', 'ordinary']]);
+    expect(await readStoredRounds()).toEqual([['a', 'ordinary']]);
   });
 
   it('no longer needs edits once its empty round has the adaptation', async () => {
@@ -107,7 +107,7 @@ describe('a saved workout', () => {
     await saveWorkout(rounds);
 
     await expect(addCombination([0, 1])).rejects.toThrow('roundIndex 1 is not available');
-    expect(await readRounds()).toEqual(rounds);
+    expect(await readStoredRounds()).toEqual(rounds);
   });
 
   it('is unchanged when the last statement of the write fails', async () => {

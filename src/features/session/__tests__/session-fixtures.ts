@@ -10,12 +10,7 @@ import { createLiveSession } from '../create-live-session';
 import { INITIAL_PROGRESS } from '../domain/session-progress';
 import type { SessionSnapshot } from '../domain/session-snapshot';
 
-export const PLAIN_COMBINATION = buildCombination({ id: 'plain' });
-export const FINISH_COMBINATION = buildCombination({
-  id: 'adaptation',
-  strikes: ['slip', 'lead_hook'],
-  finishId: 'test-finish',
-});
+export const JAB_CROSS = buildCombination({ id: 'jab-cross' });
 
 /** By default: three 60 s rounds of jab, cross with 30 s of rest. */
 export function buildSnapshot({
@@ -26,8 +21,8 @@ export function buildSnapshot({
     id: 'test-session',
     startedAt: Date.now(),
     seed: 0,
-    workout: buildWorkout(Array<string[]>(rounds).fill([PLAIN_COMBINATION.id]), overrides),
-    combinationsByRound: Array.from({ length: rounds }, () => [PLAIN_COMBINATION]),
+    workout: buildWorkout(Array<string[]>(rounds).fill([JAB_CROSS.id]), overrides),
+    combinationsByRound: Array.from({ length: rounds }, () => [JAB_CROSS]),
     voiceId: 'default',
     calloutStyle: 'names',
     encouragement: true,
@@ -45,9 +40,9 @@ export function createTestSession(services: TestServices, snapshot = buildSnapsh
 }
 
 /** Returns a subscriber's services with `workout` saved. */
-export async function createServicesWithWorkout(workout: Workout = buildSnapshot().workout) {
+export async function createSessionServices(workout: Workout = buildSnapshot().workout) {
   const services = await createTestServices({ isPremium: true });
-  await upsertCombinations(services.database, [PLAIN_COMBINATION, FINISH_COMBINATION]);
+  await upsertCombinations(services.database, [JAB_CROSS]);
   await upsertWorkouts(services.database, [workout]);
   return services;
 }

@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
+import { defaultVoicePack } from '@tests/timeline-factories';
 
 import { FOCUSES, LEVELS, PACES } from '@core/training';
 import { CAMP_WORKOUTS } from '@features/camp/domain';
 import { BUNDLED_COMBINATIONS } from '@features/combinations/domain';
 import { countCalledCombinations } from '@features/playback/domain';
-import { parseVoicePack } from '@features/voices/domain';
-import { BUNDLED_WORKOUTS, getCombinationsByRound, timingSchema } from '@features/workouts/domain';
+import { BUNDLED_WORKOUTS, getCombinationsByRound, timingSchema } from '../domain';
 import { nameSchema } from '@shared/name-schema';
 import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
@@ -114,13 +113,12 @@ describe('every bundled round', () => {
   });
 
   it.each(['names', 'numbers'] as const)('calls each combination, by %s', (calloutStyle) => {
-    const voicePack = parseVoicePack(readFileSync('assets/voices/default.zip'));
 
     const invalidRounds = listInvalidRounds(({ combinations, workout }) => {
       const calledCount = countCalledCombinations({
         ...workout,
         combinations: combinations.map(({ strikes }) => strikes),
-        voicePack,
+        voicePack: defaultVoicePack,
         calloutStyle,
       });
       return calledCount === combinations.length;
