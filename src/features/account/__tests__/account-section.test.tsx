@@ -59,11 +59,17 @@ it('signs out with a notice when the token is revoked', async () => {
   await expectSignedOut();
 });
 
-it('deletes the account only after confirmation', async () => {
+it('sends no request when the deletion is cancelled', async () => {
   await renderSignedIn();
+
   await pressControl('Delete account');
   await pressControl('Cancel');
+
   expect(api['/account']).not.toHaveBeenCalled();
+});
+
+it('deletes the account after confirmation', async () => {
+  await renderSignedIn();
 
   await deleteAccount();
 

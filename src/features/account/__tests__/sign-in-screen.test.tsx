@@ -76,12 +76,17 @@ describe('the code step', () => {
     ]);
   });
 
-  it('stores the token and returns to the previous screen', async () => {
-    await enterCode('123456');
+it('stores the token', async () => {
+  await enterCode('123456');
 
-    expect(await services.tokenStore.getToken()).toBe(TEST_ACCOUNT.token);
-    expect(screen.getByRole('button', { name: 'Sign out' })).toBeVisible();
-  });
+  expect(await services.tokenStore.getToken()).toBe(TEST_ACCOUNT.token);
+});
+
+it('returns to the previous screen after sign-in', async () => {
+  await enterCode('123456');
+
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeVisible();
+});
 
   it('clears a wrong code and asks again', async () => {
     api['/auth/verify'].mockImplementation(createErrorHandler(401, 'invalid_code'));

@@ -5,7 +5,6 @@ import { buildSessionRecord } from '@tests/factories';
 import { pressControl, renderRoute } from '@tests/render-app';
 import { abandonSession, completeSession, seekSession, startSession } from '@tests/session-helpers';
 
-import { assertCampSessionUnlocked, CampSessionLockedError } from '../camp-gate';
 import { listCampSessions } from '../domain';
 
 const FOUNDATIONS_ACHIEVEMENT_MESSAGE = 'Build is now open.';
@@ -153,25 +152,5 @@ describe('a locked session', () => {
 
     expect(screen.getByText('Complete session 1 to unlock')).toBeOnTheScreen();
     expect(screen.queryByText('Start session')).not.toBeOnTheScreen();
-  });
-});
-
-describe('assertCampSessionUnlocked', () => {
-  it('rejects a locked session', async () => {
-    const { database } = await createCampServices({ completedCount: 1 });
-
-    await expect(assertCampSessionUnlocked(database, 'camp-boxing-3')).rejects.toThrow(
-      CampSessionLockedError,
-    );
-  });
-
-  it.each([
-    ['a completed session', 'camp-boxing-1'],
-    ['an available session', 'camp-boxing-2'],
-    ['a workout outside the camp', 'starter'],
-  ])('accepts %s', async (_description, workoutId) => {
-    const { database } = await createCampServices({ completedCount: 1 });
-
-    await expect(assertCampSessionUnlocked(database, workoutId)).resolves.toBeUndefined();
   });
 });

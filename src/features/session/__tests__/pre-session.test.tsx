@@ -88,15 +88,22 @@ describe('who can start', () => {
 });
 
 describe('options', () => {
-  it('adds the time to glove up to the total, and remembers it', async () => {
-    const services = await createTestServices();
-    await openPreSession(services, 'starter');
+it('adds the Get ready time to the total', async () => {
+  await openPreSession(await createTestServices(), 'starter');
 
-    await pressControl('60 s', 'radio');
+  await pressControl('60 s', 'radio');
 
-    expect(screen.getByText('8:00')).toBeOnTheScreen();
-    expect((await getSettings(services.database)).getReadySec).toBe(60);
-  });
+  expect(screen.getByText('8:00')).toBeOnTheScreen();
+});
+
+it('saves the Get ready time as a setting', async () => {
+  const services = await createTestServices();
+  await openPreSession(services, 'starter');
+
+  await pressControl('60 s', 'radio');
+
+  expect((await getSettings(services.database)).getReadySec).toBe(60);
+});
 
   it('changes timing and encouragement for one run only', async () => {
     const services = await createSessionServices();

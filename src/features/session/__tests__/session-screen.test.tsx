@@ -160,18 +160,26 @@ describe('ending', () => {
     expect(screen.getByRole('heading', { name: 'Me' })).toBeOnTheScreen();
   });
 
-  it('names the camp session and shows the unlocked achievement', async () => {
-    const { database } = await openSession(
-      await createTestServices({ isPremium: true }),
-      'camp-boxing-1',
-    );
+describe('a completed camp session', () => {
+  let services: TestServices;
 
+  beforeEach(async () => {
+    services = await openSession(await createTestServices({ isPremium: true }), 'camp-boxing-1');
     await completeSession();
-
-    expect(screen.getByText('Camp · Session 1')).toBeOnTheScreen();
-    expect(screen.getByText('Achievement unlocked')).toBeOnTheScreen();
-    expect(await listSessionRecords(database)).toMatchObject([{ campSessionId: 'camp-boxing-1' }]);
   });
+
+  it('is named on the Summary', () => {
+    expect(screen.getByText('Camp · Session 1')).toBeOnTheScreen();
+  });
+
+  it('shows the achievement that it unlocked', () => {
+    expect(screen.getByText('Achievement unlocked')).toBeOnTheScreen();
+  });
+
+  it('is recorded with its camp session id', async () => {
+    expect(await listSessionRecords(services.database)).toMatchObject([{ campSessionId: 'camp-boxing-1' }]);
+  });
+});
 
   it('offers a retry when the record cannot be saved', async () => {
     const { database } = await openSession();

@@ -69,17 +69,24 @@ it('finishes a download after the picker is closed', async () => {
   expect(await screen.findByText('Nina')).toBeVisible();
 });
 
-it('shows progress, and no error after a cancellation', async () => {
-  handlersByPath['/voices/nina/pack'] = (signal) =>
-    createStalledResponse(NINA.bytes.slice(0, NINA.bytes.length / 2), signal);
-  await renderPicker();
-  await pressControl('Download Nina');
-  expect(screen.getByLabelText('Downloading Nina')).toHaveAccessibilityValue({ now: 50 });
+describe('a download that is half complete', () => {
+  beforeEach(async () => {
+    handlersByPath['/voices/nina/pack'] = (signal) =>
+      createStalledResponse(NINA.bytes.slice(0, NINA.bytes.length / 2), signal);
+    await renderPicker();
+    await pressControl('Download Nina');
+  });
 
-  await pressControl('Cancel downloading Nina');
+  it('shows its progress', () => {
+    expect(screen.getByLabelText('Downloading Nina')).toHaveAccessibilityValue({ now: 50 });
+  });
 
-  expect(screen.getByText('Not downloaded')).toBeVisible();
-  expect(screen.queryByRole('alert')).toBeNull();
+  it('shows no error after a cancellation', async () => {
+    await pressControl('Cancel downloading Nina');
+
+    expect(screen.getByText('Not downloaded')).toBeVisible();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });
 
 it('does not select a voice whose download is cancelled during verification', async () => {
