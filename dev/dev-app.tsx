@@ -5,7 +5,7 @@ import { devControls, devServices, restoreDevState } from './dev-services';
 import { DevPanel } from './panel/dev-panel';
 
 declare global {
-  /** Defined once the stand-ins have restored their state. */
+  /** Defined once the fakes have restored their state. */
   var roundcallDev: typeof devControls;
 }
 

@@ -19,7 +19,7 @@ const isBrowser = Platform.OS === 'web';
 const clock = createAdjustableClock();
 const database = createPhoneDatabase();
 
-/** The stand-ins that the dev panel and the browser tests operate. */
+/** The fakes that the dev panel and the browser tests operate. */
 export const devControls = {
   clock,
   audio: createControlledAudio(),

@@ -9,8 +9,8 @@ from rest_framework.test import APIClient
 
 from accounts.services import create_session_token
 from accounts.tests.factories import UserFactory
-from subscriptions.tests.mock_app_store import MockAppStore
-from subscriptions.tests.mock_play_store import MockPlayStore
+from subscriptions.tests.fake_app_store import FakeAppStore
+from subscriptions.tests.fake_play_store import FakePlayStore
 from tests.helpers import create_api_client, wait_until
 
 
@@ -80,9 +80,9 @@ def redis_key_prefix(redis_url):
 
 @pytest.fixture
 def app_store(httpserver, settings, tmp_path):
-    return MockAppStore(httpserver, settings, tmp_path)
+    return FakeAppStore(httpserver, settings, tmp_path)
 
 
 @pytest.fixture
 def play_store(httpserver, settings, tmp_path):
-    return MockPlayStore(httpserver, settings, tmp_path)
+    return FakePlayStore(httpserver, settings, tmp_path)

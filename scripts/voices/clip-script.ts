@@ -29,7 +29,7 @@ const ANNOUNCEMENT_TEXTS = {
   [ANNOUNCEMENT_CLIP_IDS.workoutComplete]: 'Workout complete',
 };
 
-/** Returns everything that a trainer says. */
+/** Returns the transcript of every spoken clip. */
 export function listSpokenClips(trainerName: string): SpokenClip[] {
   const callouts = [
     ...STRIKES.map(({ clipId, label }) => ({ clipId, text: label })),

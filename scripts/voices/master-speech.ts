@@ -4,7 +4,7 @@ import path from 'node:path';
 import { renderPcm, runSox } from './sox';
 
 const TARGET_LOUDNESS_LUFS = -19;
-const MAXIMUM_PEAK_DBFS = -1.5;
+const MAX_PEAK_DBFS = -1.5;
 const COMPRESSION_EFFECTS =
   'norm -1 compand 0.002,0.04 6:-70,-70,-52,-50,-38,-26,-20,-14,0,-8 -4 -90 0.004';
 /** Leading silence would delay a callout relative to its chip highlight. */
@@ -33,7 +33,7 @@ export function masterSpeech(source: SpeechSource, temporaryDirectory: string): 
   const processedPath = path.join(temporaryDirectory, 'processed.wav');
   runSox(
     [source.filePath, '-b', '32', processedPath],
-    `${source.effects} ${COMPRESSION_EFFECTS} ${SILENCE_TRIM_EFFECTS} norm ${MAXIMUM_PEAK_DBFS}`,
+    `${source.effects} ${COMPRESSION_EFFECTS} ${SILENCE_TRIM_EFFECTS} norm ${MAX_PEAK_DBFS}`,
   );
   const gainDb = Math.min(0, TARGET_LOUDNESS_LUFS - measureLoudnessLufs(processedPath));
   return renderPcm([processedPath], `gain ${gainDb.toFixed(2)}`);

@@ -5,7 +5,7 @@ from rest_framework.exceptions import ParseError
 
 
 class JSONParser(parsers.JSONParser):
-    """Answers 400 to deeply nested JSON, for which DRF's parser causes a 500."""
+    """Returns 400 for deeply nested JSON, for which DRF's parser causes a 500."""
 
     def parse(self, *args: Any, **kwargs: Any) -> Any:
         try:

@@ -24,7 +24,7 @@ ENTITLED_STATUSES = (Status.ACTIVE, Status.GRACE_PERIOD, Status.CANCELLED)
 
 
 class Subscription(models.Model):
-    """The store's latest answer about one purchase, and the account that linked it last."""
+    """The latest store-reported state of one purchase, and the account that linked it last."""
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="subscriptions")
     store = models.CharField(max_length=20, choices=Store)

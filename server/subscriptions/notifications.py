@@ -1,6 +1,6 @@
 """Authenticates store notifications and queues a refresh of the purchase that each one names.
 
-Delivery is unordered and repeats, so a notification's own account of the state is never used.
+Delivery is unordered and repeats, so the state in a notification's payload is never used.
 """
 
 import base64

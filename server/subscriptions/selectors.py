@@ -9,7 +9,7 @@ from subscriptions.models import ENTITLED_STATUSES, Status, Subscription
 
 EXPIRY_REFRESH_MARGIN = timedelta(hours=1)
 SUSPENDED_REFRESH_INTERVAL = timedelta(days=1)
-# Apple stops retrying a payment, and Google stops answering for a token, this long after expiry.
+# Apple stops retrying a payment, and Google invalidates a token, this long after expiry.
 MAX_REFRESH_AGE = timedelta(days=60)
 
 

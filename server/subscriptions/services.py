@@ -37,7 +37,7 @@ def save_purchase(*, user_id: UUID, store: str, purchase: Purchase, checked_at: 
     subscription, _ = Subscription.objects.select_for_update().get_or_create(
         store=store, purchase_id=purchase.purchase_id, defaults={"user_id": user_id, **state}
     )
-    # A slow answer must not overwrite a later one, and a replaced purchase is never valid again.
+    # A stale response must not overwrite a later one, and the status REPLACED is final.
     is_outdated = checked_at < subscription.checked_at or subscription.status == Status.REPLACED
     changes = {} if is_outdated else state
     Subscription.objects.filter(id=subscription.id).update(user_id=user_id, **changes)
@@ -61,7 +61,7 @@ def link_purchase(*, user: User, store: str, proof: str) -> None:
 
 
 def refresh_purchase(*, store: str, purchase_id: str, is_sandbox: bool) -> None:
-    """Saves the store's current answer, if an account has the purchase or the one it replaces."""
+    """Saves the store's current state, if an account has the purchase or the one it replaces."""
     checked_at = timezone.now()
     try:
         purchase = create_store_client(store).fetch_purchase(purchase_id, is_sandbox=is_sandbox)

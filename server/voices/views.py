@@ -21,7 +21,7 @@ SAMPLE_CONTENT_TYPE = "audio/wav"
 
 
 class IgnoreAcceptNegotiation(DefaultContentNegotiation):
-    """DRF would answer 406 to a download that accepts only the file's own type."""
+    """DRF would return 406 for a download that accepts only the file's own type."""
 
     def select_renderer(
         self, request: Request, renderers: Iterable[BaseRenderer], format_suffix: str | None = None

@@ -96,7 +96,7 @@ def parse_last_transaction(item: dict[str, Any]) -> Purchase:
 
 class AppStoreClient:
     def verify_proof(self, proof: str) -> Purchase:
-        """`proof` is a signed transaction. It stays valid after a refund, so Apple is asked."""
+        """`proof` is a signed transaction. It verifies even after a refund, so Apple is queried."""
         try:
             transaction = verify_signed_payload(proof)
         except InvalidSignatureError as error:

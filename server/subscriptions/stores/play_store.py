@@ -53,7 +53,7 @@ def fetch_subscription(purchase_token: str) -> Any:
     if response.status_code in UNKNOWN_TOKEN_STATUS_CODES:
         raise InvalidPurchaseError
     if not response.ok:
-        raise ServiceUnavailableError(f"Google Play answered HTTP {response.status_code}.")
+        raise ServiceUnavailableError(f"Google Play returned HTTP {response.status_code}.")
     return response.json()
 
 

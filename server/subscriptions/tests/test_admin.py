@@ -1,6 +1,6 @@
 from subscriptions.models import Subscription
 from subscriptions.tests.factories import FUTURE, PAST, SubscriptionFactory
-from subscriptions.tests.mock_app_store import TRANSACTION_ID
+from subscriptions.tests.fake_app_store import TRANSACTION_ID
 
 LIST_PATH = "/admin/subscriptions/subscription/"
 

@@ -6,7 +6,7 @@ from werkzeug import Response
 from subscriptions.models import Status, Subscription
 from subscriptions.tests.apple_signer import AppleSigner
 from subscriptions.tests.factories import FUTURE, NOT_PREMIUM, PAST, PREMIUM
-from subscriptions.tests.mock_app_store import (
+from subscriptions.tests.fake_app_store import (
     BILLING_RETRY,
     EXPIRED,
     GRACE_PERIOD,

@@ -6,7 +6,7 @@ from common.errors import ServiceUnavailableError
 from subscriptions.models import Subscription
 from subscriptions.tests.apple_signer import AppleSigner
 from subscriptions.tests.factories import NOT_PREMIUM, PAST, PREMIUM, SubscriptionFactory
-from subscriptions.tests.mock_app_store import REVOKED, TRANSACTION_ID
+from subscriptions.tests.fake_app_store import REVOKED, TRANSACTION_ID
 
 pytestmark = pytest.mark.django_db
 

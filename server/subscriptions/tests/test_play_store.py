@@ -3,7 +3,7 @@ import pytest
 from subscriptions.models import Status, Store, Subscription
 from subscriptions.selectors import get_entitlement
 from subscriptions.tests.factories import NOT_PREMIUM, PREMIUM, SubscriptionFactory
-from subscriptions.tests.mock_play_store import PURCHASE_TOKEN
+from subscriptions.tests.fake_play_store import PURCHASE_TOKEN
 
 
 @pytest.mark.parametrize("state", ["ACTIVE", "IN_GRACE_PERIOD", "CANCELED"])

@@ -2,7 +2,7 @@ import pytest
 
 from subscriptions.models import Status, Subscription
 from subscriptions.tests.factories import NOT_PREMIUM, PREMIUM
-from subscriptions.tests.mock_play_store import PURCHASE_TOKEN, generate_rsa_key, sign_push_token
+from subscriptions.tests.fake_play_store import PURCHASE_TOKEN, generate_rsa_key, sign_push_token
 from tests.helpers import create_api_client
 
 pytestmark = pytest.mark.django_db

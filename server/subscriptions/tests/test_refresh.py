@@ -11,7 +11,7 @@ from subscriptions.selectors import list_subscriptions_to_refresh
 from subscriptions.services import enqueue_refresh, save_purchase
 from subscriptions.stores.app_store import AppStoreClient
 from subscriptions.tests.factories import FUTURE, PAST, SubscriptionFactory
-from subscriptions.tests.mock_app_store import REVOKED, TRANSACTION_ID
+from subscriptions.tests.fake_app_store import REVOKED, TRANSACTION_ID
 
 pytestmark = pytest.mark.django_db
 
@@ -66,7 +66,7 @@ def test_failed_refresh_changes_nothing(app_store, status_code, error_code):
     assert Subscription.objects.values().get() == expected_row
 
 
-def test_earlier_store_answer_does_not_overwrite_refund(app_store, user, user_client):
+def test_earlier_store_response_does_not_overwrite_refund(app_store, user, user_client):
     checked_at = timezone.now()
     purchase = AppStoreClient().fetch_purchase(TRANSACTION_ID, is_sandbox=False)
     app_store.status = REVOKED

@@ -8,7 +8,7 @@ from accounts.services import create_session_token
 from accounts.tests.factories import UserFactory
 from config.settings import base as base_settings
 from subscriptions.tests.factories import NOT_PREMIUM, PREMIUM
-from subscriptions.tests.mock_app_store import REVOKED
+from subscriptions.tests.fake_app_store import REVOKED
 from tests.helpers import create_api_client, open_socket, receive_json
 
 pytestmark = pytest.mark.django_db(transaction=True)

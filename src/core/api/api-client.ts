@@ -42,7 +42,7 @@ export function createAuthHeaders(token: string): AuthHeaders {
 /** Returns the body of a successful call. Every failure is thrown as an `ApiError`. */
 export async function readResponse<Data>(call: Promise<ApiResult<Data>>): Promise<Data> {
   const { data, error, response } = await call.catch((failure: unknown) => {
-    // A captive portal answers 200 with HTML, which fails to parse.
+    // A captive portal returns 200 with HTML, which fails to parse.
     throw failure instanceof ApiError ? failure : new ApiError('server_error');
   });
   // The error page of a proxy has no `code`.

@@ -8,12 +8,12 @@ import {
 import type { LiveSessionState } from './live-session-store';
 
 /** Updates are at most 1 s apart, so a longer step means that JS was suspended. */
-const MAX_TIMELY_STEP_MS = 1200;
+const MAX_UPDATE_INTERVAL_MS = 1200;
 
 /** Marks a round's start and end and, without audio, each strike. A late haptic is dropped. */
 export function playHaptics(state: LiveSessionState, previousState: LiveSessionState): void {
   const { playback, display } = state;
-  if (playback.elapsedMs - previousState.playback.elapsedMs > MAX_TIMELY_STEP_MS) return;
+  if (playback.elapsedMs - previousState.playback.elapsedMs > MAX_UPDATE_INTERVAL_MS) return;
 
   const isNewPhase = display.phase !== previousState.display.phase;
   const hasJustCompleted =

@@ -60,7 +60,7 @@ it('lists each plan once, with the store’s price', async () => {
   expect(await billing.getPlans()).toMatchObject([{ id: 'monthly', price: 'STORE_PRICE' }]);
 });
 
-it('rejects when the store knows none of the products', async () => {
+it('rejects when the store returns none of the products', async () => {
   nativeModule.getOffers.mockResolvedValue([]);
 
   await expect(billing.getPlans()).rejects.toThrow(productId);

@@ -88,7 +88,7 @@ it('returns to the previous screen after sign-in', async () => {
   expect(screen.getByRole('button', { name: 'Sign out' })).toBeVisible();
 });
 
-  it('clears a wrong code and asks again', async () => {
+  it('clears a rejected code and shows an error', async () => {
     api['/auth/verify'].mockImplementation(createErrorHandler(401, 'invalid_code'));
 
     await enterCode('111111');
@@ -97,7 +97,7 @@ it('returns to the previous screen after sign-in', async () => {
     expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
   });
 
-  it('asks for a new code after three wrong ones', async () => {
+  it('prompts for a new code after three rejections', async () => {
     api['/auth/verify'].mockImplementation(createErrorHandler(401, 'invalid_code'));
 
     for (const code of ['111111', '222222', '333333']) await enterCode(code);
@@ -105,7 +105,7 @@ it('returns to the previous screen after sign-in', async () => {
     expect(screen.getByText(/Too many wrong tries/)).toBeVisible();
   });
 
-  it('spends no attempt on an incomplete code', async () => {
+  it('sends no request for an incomplete code', async () => {
     await enterCode('123');
     await pressControl('Verify code');
 

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 export const LOGIN_CODE_LENGTH = 6;
-const MAXIMUM_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com';
 
 export const emailFormSchema = z.object({
@@ -9,7 +9,7 @@ export const emailFormSchema = z.object({
     .string()
     .trim()
     .toLowerCase()
-    .max(MAXIMUM_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE)
+    .max(MAX_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE)
     .email(INVALID_EMAIL_MESSAGE),
 });
 

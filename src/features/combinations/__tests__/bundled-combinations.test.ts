@@ -16,7 +16,7 @@ function listDuplicates(getKey: (combination: Combination) => string | null) {
   return difference(BUNDLED_COMBINATIONS, uniqBy(BUNDLED_COMBINATIONS, getKey));
 }
 
-function listInvalid(isValid: (combination: Combination) => boolean) {
+function listInvalidCombinations(isValid: (combination: Combination) => boolean) {
   return BUNDLED_COMBINATIONS.filter((combination) => !isValid(combination));
 }
 
@@ -37,33 +37,33 @@ describe('bundled combinations', () => {
     const isValid = ({ id, discipline }: Combination) =>
       id === kebabCase(id) && id.startsWith(`${kebabCase(discipline)}-`);
 
-    expect(listInvalid(isValid)).toEqual([]);
+    expect(listInvalidCombinations(isValid)).toEqual([]);
   });
 
   it('have a valid name', () => {
-    expect(listInvalid(({ name }) => nameSchema.safeParse(name).success)).toEqual([]);
+    expect(listInvalidCombinations(({ name }) => nameSchema.safeParse(name).success)).toEqual([]);
   });
 
   it('have a short coaching note', () => {
     const isValid = ({ coachingNote }: Combination) =>
       Boolean(coachingNote && coachingNote.length <= MAX_COACHING_NOTE_LENGTH);
 
-    expect(listInvalid(isValid)).toEqual([]);
+    expect(listInvalidCombinations(isValid)).toEqual([]);
   });
 
   it('have a known level', () => {
-    expect(listInvalid(({ level }) => LEVELS.includes(level))).toEqual([]);
+    expect(listInvalidCombinations(({ level }) => LEVELS.includes(level))).toEqual([]);
   });
 
   it('have one or more distinct, known focus tags', () => {
     const isValid = ({ focusTags }: Combination) =>
       focusTags.length > 0 && intersection(focusTags, FOCUSES).length === focusTags.length;
 
-    expect(listInvalid(isValid)).toEqual([]);
+    expect(listInvalidCombinations(isValid)).toEqual([]);
   });
 
   it('have 2 to 8 strikes', () => {
-    expect(listInvalid(({ strikes }) => strikes.length >= 2 && strikes.length <= 8)).toEqual([]);
+    expect(listInvalidCombinations(({ strikes }) => strikes.length >= 2 && strikes.length <= 8)).toEqual([]);
   });
 });
 

@@ -15,11 +15,11 @@ const FOOTWORK_STRIKES = [
   'lunge_punch',
 ];
 
-function listByDiscipline(discipline: Discipline) {
+function listDisciplineCombinations(discipline: Discipline) {
   return filter(BUNDLED_COMBINATIONS, { discipline });
 }
 
-function listByFocus(focus: Focus) {
+function listFocusCombinations(focus: Focus) {
   return filter(BUNDLED_COMBINATIONS, { focusTags: [focus] });
 }
 
@@ -38,20 +38,20 @@ describe('disciplines', () => {
     ['kickboxing', ['defense', 'kick', 'knee', 'punch']],
     ['karate', ['defense', 'kick', 'punch']],
   ] as const)('%s uses exactly the movements %j', (discipline, expectedMovements) => {
-    const strikeCodes = listStrikeCodes(listByDiscipline(discipline));
+    const strikeCodes = listStrikeCodes(listDisciplineCombinations(discipline));
 
     expect(getMovements(strikeCodes).sort()).toEqual(expectedMovements);
   });
 
   it('Muay Thai keeps 90% of its combinations within four attacks', () => {
-    const combinations = listByDiscipline('muay_thai');
+    const combinations = listDisciplineCombinations('muay_thai');
     const shortCombinations = combinations.filter((combination) => countAttacks(combination) <= 4);
 
     expect(shortCombinations.length / combinations.length).toBeGreaterThanOrEqual(0.9);
   });
 
   it('karate has at most three attacks in a combination', () => {
-    const violations = listByDiscipline('karate').filter(
+    const violations = listDisciplineCombinations('karate').filter(
       (combination) => countAttacks(combination) > 3,
     );
 
@@ -59,7 +59,7 @@ describe('disciplines', () => {
   });
 
   it('karate above beginner level never ends in punching range', () => {
-    const violations = listByDiscipline('karate').filter(
+    const violations = listDisciplineCombinations('karate').filter(
       ({ level, strikes }) =>
         level !== 'beginner' && getStrike(strikes.at(-1)!).movement === 'punch',
     );
@@ -83,7 +83,7 @@ describe('levels and focus tags', () => {
   });
 
   it('tags footwork only where the feet move', () => {
-    const violations = listByFocus('footwork').filter(
+    const violations = listFocusCombinations('footwork').filter(
       ({ strikes }) => intersection(strikes, FOOTWORK_STRIKES).length === 0,
     );
 
@@ -91,7 +91,7 @@ describe('levels and focus tags', () => {
   });
 
   it('tags defense only where a strike evades, blocks or stops an attack', () => {
-    const violations = listByFocus('defense').filter(
+    const violations = listFocusCombinations('defense').filter(
       ({ strikes }) =>
         !getMovements(strikes).includes('defense') &&
         intersection(strikes, DEFENSIVE_ATTACKS).length === 0,

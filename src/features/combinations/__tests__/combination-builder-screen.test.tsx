@@ -19,7 +19,7 @@ async function addStrike(label: string) {
   await flushUpdates();
 }
 
-async function saveAs(name: string) {
+async function saveWithName(name: string) {
   await pressControl('Name and save');
   await enterText('Name', name);
   await pressControl('Save combination');
@@ -79,7 +79,7 @@ describe('sequence', () => {
     expect(screen.queryByLabelText('Add Lead hook')).not.toBeOnTheScreen();
   });
 
-  it('asks before a change of discipline removes strikes', async () => {
+  it('requests confirmation before a change of discipline removes strikes', async () => {
     await renderBuilder(buildCombination());
 
     await pressControl('Karate', 'radio');
@@ -91,7 +91,7 @@ describe('sequence', () => {
 });
 
 describe('leaving', () => {
-  it('asks before discarding picked strikes', async () => {
+  it('requests confirmation before discarding added strikes', async () => {
     await renderBuilder();
     await addStrike('Jab');
 
@@ -100,7 +100,7 @@ describe('leaving', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  it('asks before discarding a changed name', async () => {
+  it('requests confirmation before discarding a changed name', async () => {
     await renderBuilder(buildCombination());
     await pressControl('Name and save');
     await enterText('Name', 'Renamed');
@@ -111,7 +111,7 @@ describe('leaving', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  it('does not ask when nothing changed', async () => {
+  it('requests no confirmation when nothing changed', async () => {
     await renderBuilder(buildCombination());
 
     await pressControl('Back');
@@ -148,7 +148,7 @@ describe('saving', () => {
   it.each(['   ', 'x'.repeat(41)])('refuses the name %j', async (name) => {
     await renderBuilder(buildCombination());
 
-    await saveAs(name);
+    await saveWithName(name);
 
     expect(screen.getByText('A name needs 1–40 characters')).toBeOnTheScreen();
   });
@@ -156,7 +156,7 @@ describe('saving', () => {
   it('edits the athlete’s combination in place', async () => {
     const services = await renderBuilder(buildCombination());
 
-    await saveAs('Renamed');
+    await saveWithName('Renamed');
 
     expect(await listUserCombinations(services)).toEqual([buildCombination({ name: 'Renamed' })]);
   });
@@ -165,19 +165,19 @@ describe('saving', () => {
     const original = buildCombination({ source: 'bundled' });
     const services = await renderBuilder(original);
 
-    await saveAs('My Version');
+    await saveWithName('My Version');
 
     expect(await listCombinations(services.database)).toContainEqual(original);
     expect(await listUserCombinations(services)).toMatchObject([{ name: 'My Version' }]);
   });
 
-  it('asks before a new discipline removes the combination from a workout', async () => {
+  it('requests confirmation before a new discipline removes the combination from a workout', async () => {
     const original = buildCombination();
     const { database } = await renderBuilder(original);
     await upsertWorkouts(database, [buildWorkout([[original.id]])]);
     await pressControl('Kickboxing', 'radio');
 
-    await saveAs(original.name);
+    await saveWithName(original.name);
     expect(screen.getByText(/no longer fits 1 workout/)).toBeOnTheScreen();
     await pressControl('Save and remove');
 
@@ -190,7 +190,7 @@ describe('saving', () => {
     const { database } = await renderBuilder(buildCombination());
     jest.spyOn(database, 'runTransaction').mockRejectedValue(new Error('SQLITE_FULL'));
 
-    await saveAs('Renamed');
+    await saveWithName('Renamed');
 
     expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Renamed');
@@ -199,7 +199,7 @@ describe('saving', () => {
   it('opens the Paywall instead of saving for a guest', async () => {
     const services = await renderBuilder(buildCombination(), { isPremium: false });
 
-    await saveAs('Renamed');
+    await saveWithName('Renamed');
 
     expect(screen.getByRole('heading', { name: 'Roundcall Premium' })).toBeOnTheScreen();
     expect(await listUserCombinations(services)).toEqual([buildCombination()]);

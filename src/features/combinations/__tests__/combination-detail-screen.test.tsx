@@ -54,7 +54,7 @@ it('offers neither edit nor delete for a bundled combination', async () => {
   expect(screen.queryByRole('button', { name: /Edit|Delete/ })).not.toBeOnTheScreen();
 });
 
-it('says when the combination no longer exists', async () => {
+it('shows the not-found state for a deleted combination', async () => {
   await renderRoute(await createTestServices(), 'CombinationDetail', { combinationId: 'deleted' });
 
   expect(screen.getByText('No longer here')).toBeOnTheScreen();
@@ -73,7 +73,7 @@ it.each([
 });
 
 describe('deletion', () => {
-  it('says how many workouts use the combination', async () => {
+  it('states how many workouts use the combination', async () => {
     const { database } = await renderDetail();
     await upsertWorkouts(database, [
       buildWorkout([[userCombination.id]], { id: 'first' }),

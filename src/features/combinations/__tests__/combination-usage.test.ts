@@ -8,13 +8,13 @@ function buildUsages(workoutNames: string[], isAloneInRound: boolean): Combinati
   }));
 }
 
-it('says that no workout uses the combination', () => {
+it('states that no workout uses the combination', () => {
   expect(formatDeletionWarning('Opener', [])).toBe(
     '“Opener” isn’t used in any workout. Your history is kept.',
   );
 });
 
-it('says how many workouts use the combination', () => {
+it('states how many workouts use the combination', () => {
   expect(formatDeletionWarning('Opener', buildUsages(['Bag', 'Pads'], false))).toBe(
     '“Opener” is used in 2 workouts and will be removed there too. Your history is kept.',
   );

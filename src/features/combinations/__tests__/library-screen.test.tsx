@@ -51,7 +51,7 @@ it('offers to show everything when nothing matches', async () => {
   expect(screen.getByText('Test Combination')).toBeOnTheScreen();
 });
 
-it('invites the athlete to create a combination under an empty Mine filter', async () => {
+it('offers to create a combination when the Mine filter has no results', async () => {
   await renderLibrary();
 
   await pressControl('Mine', 'checkbox');

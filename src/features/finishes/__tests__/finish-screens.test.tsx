@@ -54,7 +54,7 @@ describe('a finish study', () => {
     expect(observedCard.queryByText('Rear roundhouse')).toBeNull();
   });
 
-  it('says where the reports disagree', async () => {
+  it('shows the caveat when the reports disagree', async () => {
     await openStudy('pacquiao-hatton-2009');
 
     expect(screen.getByText(/whether it was a cross or a hook/)).toBeOnTheScreen();
@@ -99,7 +99,7 @@ describe('a finish study', () => {
     expect(openURL).toHaveBeenLastCalledWith(FINISH.source.url);
   });
 
-  it('says so when its report cannot be opened', async () => {
+  it('shows an error when its report cannot be opened', async () => {
     jest.mocked(openURL).mockRejectedValueOnce(new Error('No activity handles the URL'));
     await openStudy();
 
@@ -108,7 +108,7 @@ describe('a finish study', () => {
     expect(screen.getByText(/^That didn’t open\. Visit http/)).toBeOnTheScreen();
   });
 
-  it('leads to the other finishes when it has been removed', async () => {
+  it('links to the Finishes tab when it has been removed', async () => {
     await openStudy('removed-finish');
 
     await pressControl('Browse finishes');

@@ -21,7 +21,7 @@ export interface DrawContext {
 }
 
 /** A weighted draw without replacement: each combination is shuffled in once per unit of weight. */
-function drawWeighted(
+function drawWeightedSample(
   combinations: readonly Combination[],
   count: number,
   focus: Focus,
@@ -61,18 +61,18 @@ function getDrawCountsByLength(
 export function drawRound(context: DrawContext, roundIndex: number): string[] {
   const { focus, workSec, pace, tempo } = context.options;
   const candidatesByLength = groupBy(context.candidates, ({ strikes }) => strikes.length);
-  const drawn = Object.entries(getDrawCountsByLength(context, roundIndex)).flatMap(
-    ([length, count]) => drawWeighted(candidatesByLength[length] ?? [], count, focus),
+  const drawnCombinations = Object.entries(getDrawCountsByLength(context, roundIndex)).flatMap(
+    ([length, count]) => drawWeightedSample(candidatesByLength[length] ?? [], count, focus),
   );
 
-  const countCalled = (): number =>
+  const getCalledCount = (): number =>
     context.countCalledCombinations({
-      combinations: drawn.map(({ strikes }) => strikes),
+      combinations: drawnCombinations.map(({ strikes }) => strikes),
       workSec,
       pace,
       tempo,
     });
-  while (countCalled() < drawn.length) drawn.pop();
+  while (getCalledCount() < drawnCombinations.length) drawnCombinations.pop();
 
-  return drawn.map(({ id }) => id);
+  return drawnCombinations.map(({ id }) => id);
 }

@@ -21,7 +21,7 @@ it.each([
   expect(await getSettings(database)).toMatchObject(expected);
 });
 
-it('reverts a setting that cannot be saved, and says so', async () => {
+it('reverts a setting that cannot be saved, with an error toast', async () => {
   const { database } = await renderMe();
   await database.execAsync('PRAGMA query_only = ON');
 

@@ -58,7 +58,7 @@ it.each([
   ['work', 20_000, false],
   ['rest', 96_999, true],
   ['the countdown of a rest', 97_000, false],
-])('decides whether %s can be skipped', (_description, elapsedMs, expected) => {
+])('during %s, at %d ms, has canSkipRest %s', (_description, elapsedMs, expected) => {
   expect(getSessionDisplayState(timeline, elapsedMs).canSkipRest).toBe(expected);
 });
 

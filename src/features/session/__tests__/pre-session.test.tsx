@@ -19,7 +19,7 @@ function openPreSession(services: TestServices, workoutId = 'test-workout') {
 const getPaywall = () => screen.getByRole('heading', { name: 'Roundcall Premium' });
 const getStartButton = () => screen.getByRole('button', { name: 'Start' });
 
-describe('who can start', () => {
+describe('start conditions', () => {
   it('opens the Paywall when a guest starts the Starter Workout after completing it', async () => {
     const services = await createTestServices();
     await openPreSession(services, 'starter');
@@ -68,7 +68,7 @@ describe('who can start', () => {
     expect(getStartButton()).toBeDisabled();
   });
 
-  it('says that a deleted workout is gone', async () => {
+  it('shows the not-found state for a deleted workout', async () => {
     await openPreSession(await createTestServices(), 'deleted');
 
     expect(screen.getByRole('heading', { name: 'This workout is gone' })).toBeOnTheScreen();
@@ -142,7 +142,7 @@ describe('sound', () => {
     expect(screen.getByText('A combination and the bell')).toBeOnTheScreen();
   });
 
-  it('never stops music, from the volume check through the session', async () => {
+  it('only ducks other audio, from the volume check through the session', async () => {
     await openPreSession(await createTestServices(), 'starter');
 
     await pressControl(/^Volume check/);

@@ -101,7 +101,7 @@ describe('pausing', () => {
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
 
-  it('says when an interruption caused the pause', async () => {
+  it('shows an interruption as the pause reason', async () => {
     await openSession();
 
     getFakePlayer().startCall();
@@ -110,7 +110,7 @@ describe('pausing', () => {
     expect(screen.getByText('Another sound interrupted us')).toBeOnTheScreen();
   });
 
-  it('says why audio cannot start, and runs the session without it', async () => {
+  it('runs the session without audio after a storage error', async () => {
     const services = await createSessionServices();
     services.fileStore.availableBytes = 0;
     await openSession(services);
@@ -125,7 +125,7 @@ describe('pausing', () => {
 });
 
 describe('ending', () => {
-  it('asks first on Back, with the clock paused, and loses nothing', async () => {
+  it('pauses for confirmation on Back instead of ending', async () => {
     const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
     const { database } = await openSession();
     await seekSession(35);

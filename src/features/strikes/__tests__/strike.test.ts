@@ -7,7 +7,7 @@ it('rejects a code that is not in the catalogue', () => {
 it.each([
   ['orthodox', 'Snap your left hand straight out from the guard.'],
   ['southpaw', 'Snap your right hand straight out from the guard.'],
-] as const)('words a technique note for the %s stance', (stance, expectedLine) => {
+] as const)('formats a technique note for the %s stance', (stance, expectedLine) => {
   expect(getTechniqueNote(getStrike('jab'), stance)[0]).toBe(expectedLine);
 });
 

@@ -116,7 +116,7 @@ describe('the account’s entitlement', () => {
   it.each([
     ['Premium restored', PREMIUM],
     ['Couldn’t check your account', UNAVAILABLE],
-  ])('lets Restore answer "%s"', async (expectedText, response) => {
+  ])('determines the Restore result "%s"', async (expectedText, response) => {
     await launchSignedIn();
     responsesByPath['/entitlement'] = response;
 

@@ -21,7 +21,7 @@ async function createLinkedDatabase() {
   return database;
 }
 
-it('stores the store’s and the account’s answers separately', async () => {
+it('stores the store’s and the account’s entitlements separately', async () => {
   const database = await createTestDatabase();
   const accountEntitlement = { ...STORE_ENTITLEMENT, source: 'account', premium: false } as const;
 

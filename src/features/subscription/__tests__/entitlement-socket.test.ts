@@ -44,7 +44,7 @@ it('doubles the reconnect delay up to a limit', () => {
   expect(FakeWebSocket.instances).toHaveLength(9);
 });
 
-it('resets the reconnect delay once the server answers', () => {
+it('resets the reconnect delay after a message from the server', () => {
   connectTestSocket();
   const firstDelayMs = measureReconnectDelayMs();
 

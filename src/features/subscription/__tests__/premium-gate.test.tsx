@@ -39,7 +39,7 @@ it.each([3, 7])('starts a Premium workout offline on day %i', async (elapsedDays
 it.each([
   ['on day 8', 8],
   ['with the clock set back two days', -2],
-])('asks an offline subscriber to go online %s', async (_description, elapsedDays) => {
+])('prompts an offline subscriber to go online %s', async (_description, elapsedDays) => {
   await openPremiumWorkoutOffline(elapsedDays);
 
   await startSession();
@@ -63,7 +63,7 @@ it('unlocks again once the store is reachable', async () => {
   expect(queryHeading('You have Premium')).toBeOnTheScreen();
 });
 
-it('shows a cached subscriber no lock while the store has not answered', async () => {
+it('shows a cached subscriber no lock while the store check is pending', async () => {
   const services = await createCachedServices();
   services.billing.state.setState({ latencyMs: 60_000 });
 
@@ -82,7 +82,7 @@ it('shows the locks when Premium ends', async () => {
   expect(screen.queryAllByLabelText('Premium')).not.toEqual([]);
 });
 
-it('refuses a start if the cache ran out while the screen was open', async () => {
+it('refuses a start if the cache expired while the screen was open', async () => {
   const services = await createTestServices({ isPremium: true });
   await openPremiumWorkout(services);
   services.billing.state.setState({ latencyMs: 60_000 });

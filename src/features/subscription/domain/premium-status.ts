@@ -15,7 +15,7 @@ export interface CachedEntitlement extends Entitlement {
 export type PremiumStatus =
   /** `expiresAt` is `null` when it is unknown or has passed. */
   | { kind: 'active'; source: EntitlementSource; expiresAt: number | null }
-  /** The last answer was Premium, but it is no longer valid and needs a new check. */
+  /** The cached entitlement is Premium, but the cache entry has expired. */
   | { kind: 'unconfirmed' }
   | { kind: 'inactive' };
 
@@ -24,15 +24,15 @@ function isCacheValid({ lastCheckedAt }: CachedEntitlement, nowMs: number): bool
   return ageMs >= -MAX_CLOCK_ROLLBACK_MS && ageMs <= CACHE_LIFETIME_MS;
 }
 
-/** An answer holds past `expiresAt`, because the subscription may have renewed since the check. */
+/** A cache entry is valid past `expiresAt`, because the subscription may have renewed offline. */
 export function getPremiumStatus(entitlements: CachedEntitlement[], nowMs: number): PremiumStatus {
   const premiumEntitlements = entitlements.filter(({ premium }) => premium);
   if (premiumEntitlements.length === 0) return { kind: 'inactive' };
 
-  const valid = premiumEntitlements.filter((entitlement) => isCacheValid(entitlement, nowMs));
-  const active = valid.find(({ source }) => source === 'store') ?? valid[0];
-  if (!active) return { kind: 'unconfirmed' };
+  const validEntitlements = premiumEntitlements.filter((entitlement) => isCacheValid(entitlement, nowMs));
+  const activeEntitlement = validEntitlements.find(({ source }) => source === 'store') ?? validEntitlements[0];
+  if (!activeEntitlement) return { kind: 'unconfirmed' };
 
-  const { source, expiresAt } = active;
+  const { source, expiresAt } = activeEntitlement;
   return { kind: 'active', source, expiresAt: expiresAt && expiresAt > nowMs ? expiresAt : null };
 }

@@ -40,7 +40,7 @@ export function useAccountCheck(): UseMutationResult<boolean, Error, void> {
       return false;
     }
 
-    // A failed link is retried by the next check, and must not block the account's answer.
+    // A failed link is retried by the next check, and must not block the entitlement request.
     if (await hasUnlinkedPurchase(database)) await Promise.allSettled([linkPurchase(account)]);
 
     const entitlement = await requestAsAccount(account, (headers) =>

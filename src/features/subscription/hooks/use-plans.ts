@@ -12,7 +12,7 @@ export function usePlans(): UseQueryResult<Plan[]> {
   return useQuery({
     queryKey: [...QUERY_KEYS.subscription, 'plans'],
     queryFn: async () => sortPlansByValue(await billing.getPlans()),
-    // Prices and trial eligibility change, so the Paywall asks the store each time it opens.
+    // Prices and trial eligibility change, so the Paywall queries the store each time it opens.
     gcTime: 0,
     meta: { errorCategory: 'billing' },
   });

@@ -12,7 +12,7 @@ type RestoreOutcome = 'restored' | 'cancelled' | 'nothingToRestore' | 'accountUn
 export type PurchaseMutation = UseMutationResult<PurchaseOutcome, Error, string>;
 export type RestoreMutation = UseMutationResult<RestoreOutcome, Error, void>;
 
-/** Caches the store's answer and returns whether it is Premium. A failure changes nothing. */
+/** Caches the store's entitlement and returns whether it is Premium. A failure changes nothing. */
 async function checkStore({ billing, clock, database }: AppServices): Promise<boolean> {
   const entitlement = await billing.getEntitlement();
   const lastCheckedAt = clock.getEpochMs();

@@ -106,7 +106,7 @@ it('does not select a voice whose download is cancelled during verification', as
   expect(await getSettings(services.database)).toMatchObject({ voiceId: 'default' });
 });
 
-it('keeps the default voice, and says so, when a download fails', async () => {
+it('keeps the default voice, with an error message, when a download fails', async () => {
   await renderPicker();
   disconnectNetwork();
 

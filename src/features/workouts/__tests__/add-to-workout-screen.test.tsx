@@ -33,7 +33,7 @@ it('cannot submit until a round is selected', async () => {
   expect(screen.getByRole('button', { name: 'Pick a round' })).toBeDisabled();
 });
 
-it('disables a round that already includes the combination, and says so', async () => {
+it('disables a round that already includes the combination, with a note', async () => {
   await openSheet([[EXISTING_ID], [ADDED_ID]]);
 
   expect(screen.getByRole('checkbox', { name: 'Round 2, already added' })).toBeDisabled();
@@ -110,7 +110,7 @@ it('writes nothing for a guest, and returns from the Paywall to the sheet', asyn
   expect(await listSavedRounds(services)).toEqual([]);
 });
 
-it('says so when the combination has been deleted', async () => {
+it('shows the not-found state for a deleted combination', async () => {
   await renderRoute(await createServicesWithWorkouts([]), 'AddToWorkout', {
     combinationId: 'deleted',
   });

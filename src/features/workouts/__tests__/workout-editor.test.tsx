@@ -104,7 +104,7 @@ describe('saving', () => {
     expect(screen.getByRole('heading', { name: 'Roundcall Premium' })).toBeVisible();
   });
 
-  it('asks before leaving with unsaved changes', async () => {
+  it('requests confirmation before leaving with unsaved changes', async () => {
     await openEditor(TWO_ROUNDS);
     await pressControl('Remove The One-Two');
 
@@ -187,7 +187,7 @@ describe('rounds', () => {
     ['The One-Two', 'moveDown', [DOUBLE_JAB, ONE_TWO]],
     ['Double Jab', 'moveUp', [DOUBLE_JAB, ONE_TWO]],
     ['The One-Two', 'moveUp', [ONE_TWO, DOUBLE_JAB]],
-  ])('handles the screen-reader action on %s: %s', async (name, actionName, expectedIds) => {
+  ])('orders %s by the accessibility action %s', async (name, actionName, expectedIds) => {
     const { saveWorkout } = await openEditor(buildWorkout([[ONE_TWO, DOUBLE_JAB]]));
 
     fireEvent(screen.getByLabelText(`Reorder ${name}`), 'accessibilityAction', {
@@ -198,7 +198,7 @@ describe('rounds', () => {
     expect((await saveWorkout()).map(getCombinationIdsByRound)).toEqual([expectedIds]);
   });
 
-  it('does not ask before removing empty rounds', async () => {
+  it('requests no confirmation before removing empty rounds', async () => {
     await openEditor();
 
     await submitTiming('Rounds', '1');

@@ -17,9 +17,9 @@ export function createBundledWorkout(content: WorkoutContent, kind: Workout['kin
   };
 }
 
-const structured = [...boxing, ...muayThai, ...kickboxing, ...karate];
+const STRUCTURED_CONTENT = [...boxing, ...muayThai, ...kickboxing, ...karate];
 
 export const BUNDLED_WORKOUTS = [
   ...(starters as WorkoutContent[]).map((content) => createBundledWorkout(content, 'starter')),
-  ...(structured as WorkoutContent[]).map((content) => createBundledWorkout(content, 'structured')),
+  ...(STRUCTURED_CONTENT as WorkoutContent[]).map((content) => createBundledWorkout(content, 'structured')),
 ];

@@ -28,11 +28,11 @@ function selectMostSimilar(
   candidates: readonly Combination[],
   strikeCodes: readonly StrikeCode[],
 ): Combination[] {
-  const ranked = sortBy(candidates, ({ strikes }) => -getSimilarity(strikes, strikeCodes));
-  return ranked.slice(0, COMBINATIONS_PER_ROUND);
+  const rankedCandidates = sortBy(candidates, ({ strikes }) => -getSimilarity(strikes, strikeCodes));
+  return rankedCandidates.slice(0, COMBINATIONS_PER_ROUND);
 }
 
-function canPrecede(candidate: Combination, target: Combination): boolean {
+function isDrillCandidate(candidate: Combination, target: Combination): boolean {
   return (
     candidate.discipline === target.discipline &&
     candidate.source === 'bundled' &&
@@ -47,7 +47,7 @@ function planRounds(target: Combination, library: readonly Combination[]): Round
   const finishingStrike = getFinishingStrike(target.strikes);
   const finishingIndex = target.strikes.lastIndexOf(finishingStrike);
   const setupStrikes = target.strikes.slice(0, Math.max(finishingIndex, 1));
-  const candidates = library.filter((candidate) => canPrecede(candidate, target));
+  const candidates = library.filter((candidate) => isDrillCandidate(candidate, target));
 
   // The most constrained round selects first, and no combination is selected twice.
   const finishingDrills = selectMostSimilar(

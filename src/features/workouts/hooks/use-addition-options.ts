@@ -56,7 +56,7 @@ export function useAdditionOptions(combinationId: string): UseQueryResult<Additi
   return useQuery({
     queryKey: [...QUERY_KEYS.workouts, 'additionOptions', combinationId],
     queryFn: () => loadAdditionOptions(database, combinationId),
-    // An edit to a combination does not invalidate this key, so each opening reads again.
+    // The sheet takes its initial selection from the first result, which must not be stale.
     gcTime: 0,
   });
 }

@@ -28,7 +28,7 @@ interface BulkEdits {
   copyRound: (roundIndex: number) => void;
 }
 
-/** The edits that affect several rounds. Each asks first if it would remove a combination. */
+/** The edits that affect several rounds. One that removes a combination needs confirmation. */
 export function useBulkEdits(
   draft: WatchedDraft,
   updateDraft: (changes: BulkChanges) => void,

@@ -70,7 +70,7 @@ it('draws every pose inside the canvas', () => {
   expect(POSE_NAMES.filter((poseName) => !isInsideCanvas(poseName))).toEqual([]);
 });
 
-it('has no two poses that look alike', () => {
+it('has no two poses with the same joint positions', () => {
   const similarPairs = POSE_NAMES.flatMap((firstName, firstIndex) =>
     POSE_NAMES.slice(firstIndex + 1)
       .filter((secondName) => areSimilar(firstName, secondName))
@@ -80,7 +80,7 @@ it('has no two poses that look alike', () => {
   expect(similarPairs).toEqual([]);
 });
 
-it('gives the accent to the striking limb and its arrow', () => {
+it('fills the striking limb and its arrow with the accent color', () => {
   expect(listAccentShapes('lead_hook', 'default')).toEqual(['leadArm', 'arrow']);
 });
 

@@ -38,7 +38,7 @@ def sign_push_token(key=GOOGLE_KEY, **claims):
     )
 
 
-class MockPlayStore:
+class FakePlayStore:
     """A local Play Developer API, with Google's token and certificate endpoints."""
 
     def __init__(self, httpserver, settings, directory):

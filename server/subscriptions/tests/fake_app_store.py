@@ -17,11 +17,11 @@ TRANSACTION_ID = "2000000000000001"
 ACTIVE, EXPIRED, BILLING_RETRY, GRACE_PERIOD, REVOKED = range(1, 6)
 
 
-def get_epoch_ms(moment):
-    return int(moment.timestamp() * 1000)
+def get_epoch_ms(date_time):
+    return int(date_time.timestamp() * 1000)
 
 
-class MockAppStore:
+class FakeAppStore:
     """A local App Store Server API with one subscription, whose state tests edit."""
 
     def __init__(self, httpserver, settings, directory):
