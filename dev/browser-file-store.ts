@@ -9,12 +9,26 @@ function openCache(): Promise<Cache> {
 
 /** Files live in memory. A moved file, such as a voice pack, also survives a reload. */
 export function createBrowserFileStore(): FakeFileStore {
+  const objectUrlsByPath = new Map<string, string>();
+
+  /** An object URL keeps its blob in memory, and a long track is hundreds of megabytes. */
+  function revokeObjectUrl(path: string): void {
+    const objectUrl = objectUrlsByPath.get(path);
+    if (objectUrl) URL.revokeObjectURL(objectUrl);
+    objectUrlsByPath.delete(path);
+  }
+
   const fileStore = createFakeFileStore({
     async readAsset(assetModuleId) {
       const response = await fetch(Asset.fromModule(assetModuleId).uri);
       return new Uint8Array(await response.arrayBuffer());
     },
-    createUri: (file) => URL.createObjectURL(file),
+    createUri(file, path) {
+      revokeObjectUrl(path);
+      const objectUrl = URL.createObjectURL(file);
+      objectUrlsByPath.set(path, objectUrl);
+      return objectUrl;
+    },
   });
   const memoryStore = { ...fileStore };
   const getCacheKey = (location: FileLocation): string => `/${getPath(location)}`;
@@ -36,6 +50,7 @@ export function createBrowserFileStore(): FakeFileStore {
     },
     deleteFile(location) {
       memoryStore.deleteFile(location);
+      revokeObjectUrl(getPath(location));
       void openCache().then((cache) => cache.delete(getCacheKey(location)));
     },
   } satisfies Partial<FileStore>);
