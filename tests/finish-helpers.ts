@@ -1,7 +1,7 @@
-import { getCombinationIdsByRound } from './factories';
 import { listWorkouts } from '@features/workouts';
 
 import type { TestServices } from './create-test-services';
+import { getCombinationIdsByRound } from './factories';
 import { pressControl, renderRoute } from './render-app';
 
 export async function openImportSheet(services: TestServices, finishId: string) {

@@ -1,3 +1,9 @@
-export { type ApiClient, type ApiSchemas, type AuthHeaders, createAuthHeaders, readResponse } from './api-client';
+export {
+  type ApiClient,
+  type ApiSchemas,
+  type AuthHeaders,
+  createAuthHeaders,
+  readResponse,
+} from './api-client';
 export { ApiError } from './api-error';
 export { useApiClient } from './use-api-client';

@@ -1,4 +1,4 @@
-import { type ApiClient, ApiError, readResponse, type AuthHeaders } from '@core/api';
+import { type ApiClient, ApiError, type AuthHeaders, readResponse } from '@core/api';
 import type { Entitlement, PurchaseProof } from '@core/billing';
 
 export async function fetchAccountEntitlement(

@@ -1,9 +1,9 @@
 export { DisciplineField } from './components/fields/discipline-field';
 export { PaceField } from './components/fields/pace-field';
-export { RoundCard } from './components/round-card';
 export { TimingFields } from './components/fields/timing-fields';
-export { TotalFooter } from './components/total-footer';
 export { TrainingFields } from './components/fields/training-fields';
+export { RoundCard } from './components/round-card';
+export { TotalFooter } from './components/total-footer';
 export { WorkoutCard } from './components/workout-card';
 export { WorkoutLoader } from './components/workout-loader';
 export { useSaveWorkout } from './hooks/use-workout-mutations';

@@ -1,5 +1,6 @@
-import { createDatabase } from '../database';
 import { createEmptyDatabase } from '@tests/create-test-database';
+
+import { createDatabase } from '../database';
 
 async function createNumbersDatabase() {
   const database = await createEmptyDatabase();

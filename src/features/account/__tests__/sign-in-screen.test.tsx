@@ -76,17 +76,17 @@ describe('the code step', () => {
     ]);
   });
 
-it('stores the token', async () => {
-  await enterCode('123456');
+  it('stores the token', async () => {
+    await enterCode('123456');
 
-  expect(await services.tokenStore.getToken()).toBe(TEST_ACCOUNT.token);
-});
+    expect(await services.tokenStore.getToken()).toBe(TEST_ACCOUNT.token);
+  });
 
-it('returns to the previous screen after sign-in', async () => {
-  await enterCode('123456');
+  it('returns to the previous screen after sign-in', async () => {
+    await enterCode('123456');
 
-  expect(screen.getByRole('button', { name: 'Sign out' })).toBeVisible();
-});
+    expect(screen.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  });
 
   it('clears a rejected code and shows an error', async () => {
     api['/auth/verify'].mockImplementation(createErrorHandler(401, 'invalid_code'));

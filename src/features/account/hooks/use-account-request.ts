@@ -1,4 +1,4 @@
-import { ApiError, createAuthHeaders, type AuthHeaders } from '@core/api';
+import { ApiError, type AuthHeaders, createAuthHeaders } from '@core/api';
 import { useServices } from '@core/services';
 import { useShowToast } from '@shared/components';
 

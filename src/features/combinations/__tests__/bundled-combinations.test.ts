@@ -63,7 +63,9 @@ describe('bundled combinations', () => {
   });
 
   it('have 2 to 8 strikes', () => {
-    expect(listInvalidCombinations(({ strikes }) => strikes.length >= 2 && strikes.length <= 8)).toEqual([]);
+    expect(
+      listInvalidCombinations(({ strikes }) => strikes.length >= 2 && strikes.length <= 8),
+    ).toEqual([]);
   });
 });
 

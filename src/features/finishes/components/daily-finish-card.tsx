@@ -1,5 +1,5 @@
-import { getFinishingStrike } from '@features/strikes/domain';
 import { StrikeFigure } from '@features/strikes';
+import { getFinishingStrike } from '@features/strikes/domain';
 import { Icon, PressableCard, Text } from '@shared/components';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';

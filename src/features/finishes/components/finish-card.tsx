@@ -1,6 +1,6 @@
-import { getFinishingStrike } from '@features/strikes/domain';
 import { DISCIPLINE_LABELS, LEVEL_LABELS } from '@core/training';
 import { StrikeFigure } from '@features/strikes';
+import { getFinishingStrike } from '@features/strikes/domain';
 import { Badge, PressableCard, Text } from '@shared/components';
 import { formatCount, joinMetadata } from '@shared/format';
 import Check from 'lucide-react-native/icons/check';

@@ -1,11 +1,10 @@
-import { defaultVoicePack } from '@tests/timeline-factories';
-
 import { DISCIPLINES, type Focus, FOCUSES, LEVELS, PACES } from '@core/training';
 import { BUNDLED_COMBINATIONS } from '@features/combinations/domain';
 import { countCalledCombinations } from '@features/playback/domain';
 import { DEFAULT_SETTINGS, type GeneratorOptions } from '@features/settings/domain';
 import { getCombinationsByRound, workoutDraftSchema } from '@features/workouts/domain';
 import { buildCombination } from '@tests/factories';
+import { defaultVoicePack } from '@tests/timeline-factories';
 import fc from 'fast-check';
 import type { LoDashStatic } from 'lodash';
 import meanBy from 'lodash/meanBy';
@@ -43,8 +42,7 @@ function createContext(
   return {
     options,
     candidates: listCandidates(library, options),
-    countCalledCombinations: (round) =>
-      countCalledCombinations({ ...round, ...CALLOUT_OPTIONS }),
+    countCalledCombinations: (round) => countCalledCombinations({ ...round, ...CALLOUT_OPTIONS }),
   };
 }
 
@@ -89,9 +87,9 @@ describe('for any options', () => {
       for (const round of generateRounds(options)) {
         const combinations = round.map(({ strikes }) => strikes);
 
-        expect(
-          countCalledCombinations({ ...options, combinations, ...CALLOUT_OPTIONS }),
-        ).toBe(round.length);
+        expect(countCalledCombinations({ ...options, combinations, ...CALLOUT_OPTIONS })).toBe(
+          round.length,
+        );
       }
     });
   });

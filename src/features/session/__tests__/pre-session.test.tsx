@@ -60,9 +60,7 @@ describe('start conditions', () => {
   });
 
   it('disables Start for a workout that needs edits', async () => {
-    await openPreSession(
-      await createSessionServices(buildWorkout([[JAB_CROSS.id], []])),
-    );
+    await openPreSession(await createSessionServices(buildWorkout([[JAB_CROSS.id], []])));
 
     expect(screen.getByText('Needs edits')).toBeOnTheScreen();
     expect(getStartButton()).toBeDisabled();
@@ -88,22 +86,22 @@ describe('start conditions', () => {
 });
 
 describe('options', () => {
-it('adds the Get ready time to the total', async () => {
-  await openPreSession(await createTestServices(), 'starter');
+  it('adds the Get ready time to the total', async () => {
+    await openPreSession(await createTestServices(), 'starter');
 
-  await pressControl('60 s', 'radio');
+    await pressControl('60 s', 'radio');
 
-  expect(screen.getByText('8:00')).toBeOnTheScreen();
-});
+    expect(screen.getByText('8:00')).toBeOnTheScreen();
+  });
 
-it('saves the Get ready time as a setting', async () => {
-  const services = await createTestServices();
-  await openPreSession(services, 'starter');
+  it('saves the Get ready time as a setting', async () => {
+    const services = await createTestServices();
+    await openPreSession(services, 'starter');
 
-  await pressControl('60 s', 'radio');
+    await pressControl('60 s', 'radio');
 
-  expect((await getSettings(services.database)).getReadySec).toBe(60);
-});
+    expect((await getSettings(services.database)).getReadySec).toBe(60);
+  });
 
   it('changes timing and encouragement for one run only', async () => {
     const services = await createSessionServices();
@@ -127,7 +125,6 @@ it('saves the Get ready time as a setting', async () => {
     expect(screen.getByLabelText(/^Work:/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Work:/ })).toBeNull();
   });
-
 });
 
 describe('sound', () => {

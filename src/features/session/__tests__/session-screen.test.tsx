@@ -160,26 +160,28 @@ describe('ending', () => {
     expect(screen.getByRole('heading', { name: 'Me' })).toBeOnTheScreen();
   });
 
-describe('a completed camp session', () => {
-  let services: TestServices;
+  describe('a completed camp session', () => {
+    let services: TestServices;
 
-  beforeEach(async () => {
-    services = await openSession(await createTestServices({ isPremium: true }), 'camp-boxing-1');
-    await completeSession();
-  });
+    beforeEach(async () => {
+      services = await openSession(await createTestServices({ isPremium: true }), 'camp-boxing-1');
+      await completeSession();
+    });
 
-  it('is named on the Summary', () => {
-    expect(screen.getByText('Camp · Session 1')).toBeOnTheScreen();
-  });
+    it('is named on the Summary', () => {
+      expect(screen.getByText('Camp · Session 1')).toBeOnTheScreen();
+    });
 
-  it('shows the achievement that it unlocked', () => {
-    expect(screen.getByText('Achievement unlocked')).toBeOnTheScreen();
-  });
+    it('shows the achievement that it unlocked', () => {
+      expect(screen.getByText('Achievement unlocked')).toBeOnTheScreen();
+    });
 
-  it('is recorded with its camp session id', async () => {
-    expect(await listSessionRecords(services.database)).toMatchObject([{ campSessionId: 'camp-boxing-1' }]);
+    it('is recorded with its camp session id', async () => {
+      expect(await listSessionRecords(services.database)).toMatchObject([
+        { campSessionId: 'camp-boxing-1' },
+      ]);
+    });
   });
-});
 
   it('offers a retry when the record cannot be saved', async () => {
     const { database } = await openSession();

@@ -1,4 +1,10 @@
-import { formatStrikeDetails, getSignatureStrike, getStrike, getTechniqueNote, getFinishingStrike } from '../domain';
+import {
+  formatStrikeDetails,
+  getFinishingStrike,
+  getSignatureStrike,
+  getStrike,
+  getTechniqueNote,
+} from '../domain';
 
 it('rejects a code that is not in the catalogue', () => {
   expect(() => getStrike('headbutt')).toThrow('Strike code "headbutt" is not in the catalogue');
@@ -31,7 +37,9 @@ it.each([
 });
 
 it('takes the last attack as the finishing strike, not the exit after it', () => {
-  expect(getFinishingStrike(['jab', 'slip_inside', 'lead_body_hook', 'pivot'])).toBe('lead_body_hook');
+  expect(getFinishingStrike(['jab', 'slip_inside', 'lead_body_hook', 'pivot'])).toBe(
+    'lead_body_hook',
+  );
 });
 
 it('takes the last strike as the finishing strike when there is no attack', () => {

@@ -29,8 +29,11 @@ export function getPremiumStatus(entitlements: CachedEntitlement[], nowMs: numbe
   const premiumEntitlements = entitlements.filter(({ premium }) => premium);
   if (premiumEntitlements.length === 0) return { kind: 'inactive' };
 
-  const validEntitlements = premiumEntitlements.filter((entitlement) => isCacheValid(entitlement, nowMs));
-  const activeEntitlement = validEntitlements.find(({ source }) => source === 'store') ?? validEntitlements[0];
+  const validEntitlements = premiumEntitlements.filter((entitlement) =>
+    isCacheValid(entitlement, nowMs),
+  );
+  const activeEntitlement =
+    validEntitlements.find(({ source }) => source === 'store') ?? validEntitlements[0];
   if (!activeEntitlement) return { kind: 'unconfirmed' };
 
   const { source, expiresAt } = activeEntitlement;

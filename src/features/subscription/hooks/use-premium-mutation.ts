@@ -9,7 +9,10 @@ import {
 import { assertPremium, PremiumRequiredError } from '../premium-gate';
 import { invalidatePremiumStatus } from './use-premium-status';
 
-interface PremiumMutationOptions<Data, Variables> extends Omit<UseMutationOptions<Data, Error, Variables>, 'meta'> {
+interface PremiumMutationOptions<Data, Variables> extends Omit<
+  UseMutationOptions<Data, Error, Variables>,
+  'meta'
+> {
   mutationFn: (variables: Variables) => Promise<Data>;
   /** Skips the Premium check, such as for the first Starter Workout. */
   isExempt?: () => boolean | Promise<boolean>;

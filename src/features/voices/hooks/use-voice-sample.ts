@@ -36,9 +36,7 @@ export function useVoiceSample(): VoiceSample {
       showToast({
         tone: 'error',
         title: 'Couldn’t play the sample',
-        message: isInstalled
-          ? 'Try again in a moment.'
-          : 'Check your connection and try again.',
+        message: isInstalled ? 'Try again in a moment.' : 'Check your connection and try again.',
       });
     }
 

@@ -1,14 +1,14 @@
-import { defaultVoicePack } from '@tests/timeline-factories';
-
 import { FOCUSES, LEVELS, PACES } from '@core/training';
 import { CAMP_WORKOUTS } from '@features/camp/domain';
 import { BUNDLED_COMBINATIONS } from '@features/combinations/domain';
 import { countCalledCombinations } from '@features/playback/domain';
-import { BUNDLED_WORKOUTS, getCombinationsByRound, timingSchema } from '../domain';
 import { nameSchema } from '@shared/name-schema';
+import { defaultVoicePack } from '@tests/timeline-factories';
 import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
+
+import { BUNDLED_WORKOUTS, getCombinationsByRound, timingSchema } from '../domain';
 
 const MAX_THEME_LENGTH = 32;
 
@@ -113,7 +113,6 @@ describe('every bundled round', () => {
   });
 
   it.each(['names', 'numbers'] as const)('calls each combination, by %s', (calloutStyle) => {
-
     const invalidRounds = listInvalidRounds(({ combinations, workout }) => {
       const calledCount = countCalledCombinations({
         ...workout,

@@ -246,5 +246,4 @@ describe('a finish adaptation', () => {
       { name: 'Renamed', roundPlans: workout.roundPlans },
     ]);
   });
-
 });

@@ -21,5 +21,7 @@ const STRUCTURED_CONTENT = [...boxing, ...muayThai, ...kickboxing, ...karate];
 
 export const BUNDLED_WORKOUTS = [
   ...(starters as WorkoutContent[]).map((content) => createBundledWorkout(content, 'starter')),
-  ...(STRUCTURED_CONTENT as WorkoutContent[]).map((content) => createBundledWorkout(content, 'structured')),
+  ...(STRUCTURED_CONTENT as WorkoutContent[]).map((content) =>
+    createBundledWorkout(content, 'structured'),
+  ),
 ];

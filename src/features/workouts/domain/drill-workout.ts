@@ -1,6 +1,6 @@
 import { isAtOrBelowLevel } from '@core/training';
 import type { Combination } from '@features/combinations/domain';
-import { getStrike, type StrikeCode, getFinishingStrike } from '@features/strikes/domain';
+import { getFinishingStrike, getStrike, type StrikeCode } from '@features/strikes/domain';
 import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
 import isEqual from 'lodash/isEqual';
@@ -28,7 +28,10 @@ function selectMostSimilar(
   candidates: readonly Combination[],
   strikeCodes: readonly StrikeCode[],
 ): Combination[] {
-  const rankedCandidates = sortBy(candidates, ({ strikes }) => -getSimilarity(strikes, strikeCodes));
+  const rankedCandidates = sortBy(
+    candidates,
+    ({ strikes }) => -getSimilarity(strikes, strikeCodes),
+  );
   return rankedCandidates.slice(0, COMBINATIONS_PER_ROUND);
 }
 

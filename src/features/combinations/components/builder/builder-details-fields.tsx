@@ -1,5 +1,5 @@
 import { FOCUS_LABELS, FOCUSES, LEVEL_LABELS, LEVELS } from '@core/training';
-import { MultiPillGroup, PillGroup, Section, Text, NameField } from '@shared/components';
+import { MultiPillGroup, NameField, PillGroup, Section, Text } from '@shared/components';
 import type { ReactNode } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 

@@ -1,6 +1,6 @@
-import { useDoubleTapGuard } from '@shared/hooks';
 import { useAppNavigation } from '@core/routes';
 import { Button } from '@shared/components';
+import { useDoubleTapGuard } from '@shared/hooks';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MAX_COMBINATIONS_PER_ROUND } from '../../domain';
-import { RoundCombinationList, type ScrollViewRef } from './round-combination-list';
 import { RoundHeader } from '../round-header';
+import { RoundCombinationList, type ScrollViewRef } from './round-combination-list';
 
 export interface EditedRound {
   theme: string | null;

@@ -5,10 +5,10 @@ import { PremiumButton } from '@features/subscription';
 import {
   Badge,
   ConfirmSheet,
+  NameField,
   StackScreen,
   Text,
   UnsavedChangesGuard,
-  NameField,
 } from '@shared/components';
 import { randomUUID } from 'expo-crypto';
 import clamp from 'lodash/clamp';
@@ -25,10 +25,10 @@ import { useBulkEdits } from '../../hooks/use-bulk-edits';
 import { useWorkoutForm } from '../../hooks/use-workout-form';
 import { useSaveWorkout } from '../../hooks/use-workout-mutations';
 import { DisciplineField } from '../fields/discipline-field';
-import { RoundsField } from './rounds-field';
 import { TimingFields } from '../fields/timing-fields';
-import { TotalFooter } from '../total-footer';
 import { TrainingFields } from '../fields/training-fields';
+import { TotalFooter } from '../total-footer';
+import { RoundsField } from './rounds-field';
 
 interface WorkoutEditorProps {
   /** Omitted for a new workout. Any kind other than `saved` is saved as a copy. */
