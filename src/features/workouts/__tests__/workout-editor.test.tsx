@@ -195,7 +195,8 @@ describe('rounds', () => {
     });
     await flushUpdates();
 
-    expect((await saveWorkout()).map(getCombinationIdsByRound)).toEqual([expectedIds]);
+    const [savedWorkout] = await saveWorkout();
+    expect(getCombinationIdsByRound(savedWorkout!)).toEqual([expectedIds]);
   });
 
   it('requests no confirmation before removing empty rounds', async () => {
