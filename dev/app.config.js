@@ -3,5 +3,5 @@ const { expo } = require('../app.json');
 module.exports = {
   ...expo,
   icon: '../assets/images/icon.png',
-  web: { favicon: '../assets/images/favicon.png' },
+  web: { favicon: require.resolve('../assets/images/favicon.png') },
 };

@@ -13,7 +13,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-audio', () => jest.requireActual('./expo-audio-fake'));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 // Scrolling during a drag needs a native scroll node and a frame loop, and Jest has neither.
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -21,6 +20,7 @@ jest.mock('react-native-reanimated', () => ({
   useScrollViewOffset: jest.fn().mockReturnValue({ value: 0 }),
   useFrameCallback: jest.fn().mockReturnValue({ setActive: jest.fn() }),
 }));
+jest.mock('expo-crypto', () => jest.requireActual('./expo-crypto-fake'));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -2,8 +2,10 @@ import { migrateDatabase } from '@core/database';
 import { QUERY_KEYS } from '@core/query';
 import { type AppServices, useServices } from '@core/services';
 import { loadFonts } from '@core/theme';
+import { preloadLatestSessionRecord } from '@features/history';
 import { preloadSettings } from '@features/settings';
 import { preloadPremiumStatus } from '@features/subscription';
+import { preloadWorkouts } from '@features/workouts';
 import { type QueryClient, useQuery } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
@@ -18,6 +20,8 @@ async function loadLocalData(services: AppServices, queryClient: QueryClient): P
   await installBundledContent(services.database);
   await preloadSettings(queryClient, services.database);
   await preloadPremiumStatus(queryClient, services);
+  await preloadWorkouts(queryClient, services.database);
+  await preloadLatestSessionRecord(queryClient, services.database);
 }
 
 /** Holds the splash screen until the fonts and the database are ready. */

@@ -81,6 +81,12 @@ export async function listSessionRecords(
   return rows.map(parseSessionRow);
 }
 
+export async function findLatestSessionRecord(
+  executor: SqlExecutor,
+): Promise<StoredSessionRecord | null> {
+  return (await listSessionRecords(executor))[0] ?? null;
+}
+
 /** Returns the totals of each week that has a session, newest first. */
 export function listWeeklyTotals(executor: SqlExecutor): Promise<WeeklyTotals[]> {
   return executor.getAllAsync<WeeklyTotals>(

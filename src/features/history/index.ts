@@ -1,7 +1,12 @@
-export { HistoryDetailScreen } from './screens/history-detail-screen';
-export { HistoryScreen } from './screens/history-screen';
 export { LifetimeStats } from './components/lifetime-stats';
 export { SessionReport } from './components/session-report';
 export { WeekStrip } from './components/week-strip';
 export { insertSessionRecord, listCampSessionTotals, listWeeklyTotals } from './history-repository';
-export { useCampSessionTotals, useSessionRecord, useSessionRecords } from './hooks/use-history';
+export {
+  preloadLatestSessionRecord,
+  useCampSessionTotals,
+  useLatestSessionRecord,
+  useSessionRecord,
+} from './hooks/use-history';
+export { HistoryDetailScreen } from './screens/history-detail-screen';
+export { HistoryScreen } from './screens/history-screen';

@@ -7,7 +7,7 @@ export { TotalFooter } from './components/total-footer';
 export { WorkoutCard } from './components/workout-card';
 export { WorkoutLoader } from './components/workout-loader';
 export { useSaveWorkout } from './hooks/use-workout-mutations';
-export { getWorkoutQueryKey, useWorkout, useWorkouts } from './hooks/use-workouts';
+export { getWorkoutQueryKey, preloadWorkouts, useWorkout, useWorkouts } from './hooks/use-workouts';
 export { AddToWorkoutScreen } from './screens/add-to-workout-screen';
 export { MyWorkoutsScreen } from './screens/my-workouts-screen';
 export { WorkoutEditorScreen } from './screens/workout-editor-screen';

@@ -39,5 +39,5 @@ export const CREATE_CONTENT = `
   ) STRICT, WITHOUT ROWID;
   CREATE INDEX round_combinations_combination_id ON round_combinations (combination_id);
 
-  CREATE TABLE installed_content (content_json TEXT NOT NULL) STRICT;
+  CREATE TABLE installed_content (content_hash TEXT NOT NULL) STRICT;
 `;

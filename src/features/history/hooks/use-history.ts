@@ -2,6 +2,7 @@ import type { SqlExecutor } from '@core/database';
 import { QUERY_KEYS } from '@core/query';
 import { useServices } from '@core/services';
 import {
+  type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -10,6 +11,7 @@ import {
 
 import type { CampSessionTotals, StoredSessionRecord, WeeklyTotals } from '../domain';
 import {
+  findLatestSessionRecord,
   findSessionRecord,
   HISTORY_PAGE_SIZE,
   listCampSessionTotals,
@@ -17,6 +19,8 @@ import {
   listTrainedDates,
   listWeeklyTotals,
 } from '../history-repository';
+
+const LATEST_RECORD_KEY = 'latestRecord';
 
 function useHistoryQuery<Data>(
   key: unknown[],
@@ -43,6 +47,21 @@ export function useSessionRecord(sessionId: string): UseQueryResult<StoredSessio
   return useHistoryQuery(['record', sessionId], (executor) =>
     findSessionRecord(executor, sessionId),
   );
+}
+
+/** Runs at startup, so that the first frame of the Train tab can choose its hero. */
+export function preloadLatestSessionRecord(
+  queryClient: QueryClient,
+  executor: SqlExecutor,
+): Promise<void> {
+  return queryClient.prefetchQuery({
+    queryKey: [...QUERY_KEYS.history, LATEST_RECORD_KEY],
+    queryFn: () => findLatestSessionRecord(executor),
+  });
+}
+
+export function useLatestSessionRecord(): UseQueryResult<StoredSessionRecord | null> {
+  return useHistoryQuery([LATEST_RECORD_KEY], findLatestSessionRecord);
 }
 
 export function useWeeklyTotals(): UseQueryResult<WeeklyTotals[]> {

@@ -1,8 +1,8 @@
 import { useCampProgress } from '@features/camp';
-import { useSessionRecords, WeekStrip } from '@features/history';
+import { useLatestSessionRecord, WeekStrip } from '@features/history';
 import { useSettings } from '@features/settings';
-import type { Workout } from '@features/workouts/domain';
 import { useWorkout } from '@features/workouts';
+import type { Workout } from '@features/workouts/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -15,12 +15,12 @@ import { StarterCard } from './starter-card';
 export function FeaturedWorkouts({ starter }: { starter: Workout }): ReactNode {
   const { starterUsed, campDiscipline } = useSettings();
   const { isLocked, openWorkout } = useWorkoutAccess();
-  const recordsQuery = useSessionRecords();
-  const lastRecord = recordsQuery.data?.[0];
+  const lastRecord = useLatestSessionRecord().data;
   const lastWorkoutQuery = useWorkout(lastRecord?.workoutId ?? '');
-  const campProgress = useCampProgress(lastRecord?.discipline ?? campDiscipline).data;
+  const campQuery = useCampProgress(lastRecord?.discipline ?? campDiscipline);
+  const isCampPending = !campQuery.data && !campQuery.isError;
 
-  if (recordsQuery.isPending || lastWorkoutQuery.isPending) {
+  if (lastRecord && (lastWorkoutQuery.isPending || isCampPending)) {
     return <View className="h-[340px] rounded-3xl bg-control-background" />;
   }
 
@@ -28,7 +28,7 @@ export function FeaturedWorkouts({ starter }: { starter: Workout }): ReactNode {
     starter,
     isStarterUsed: starterUsed,
     lastWorkout: lastWorkoutQuery.data ?? null,
-    nextCampSession: campProgress?.nextSession ?? null,
+    nextCampSession: campQuery.data?.nextSession ?? null,
   });
 
   return (
