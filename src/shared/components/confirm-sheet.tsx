@@ -17,7 +17,7 @@ interface ConfirmSheetProps {
   onClose: () => void;
 }
 
-/** Asks before a destructive action. It opens when it is mounted. */
+/** Requests confirmation of a destructive action. It opens when it is mounted. */
 export function ConfirmSheet({
   title,
   message,

@@ -1,3 +1,4 @@
+import type { QueryState } from '@core/query';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 
@@ -6,7 +7,7 @@ import { EmptyState } from './empty-state';
 import { SkeletonList } from './skeleton';
 
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 }
 

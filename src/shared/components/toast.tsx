@@ -5,7 +5,7 @@ import {
   type ReactNode,
   use,
   useEffect,
-  useState,
+  useReducer,
 } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
@@ -57,7 +57,11 @@ type ShowToast = (notice: NoticeProps) => void;
 const ShowToastContext = createContext<ShowToast>(noop);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
-  const [notice, setNotice] = useState<NoticeProps | null>(null);
+  // Each notice is copied, so showing the same object again restarts the timeout.
+  const [notice, setNotice] = useReducer(
+    (_previous: NoticeProps | null, next: NoticeProps | null) => next && { ...next },
+    null,
+  );
 
   useEffect(() => {
     if (!notice) return;

@@ -10,7 +10,7 @@ interface UnsavedChangesGuardProps {
   message: string;
 }
 
-/** Asks before the back button, a swipe or Android Back leaves a form with unsaved changes. */
+/** Requests confirmation before any navigation removes a form with unsaved changes. */
 export function UnsavedChangesGuard({
   hasUnsavedChanges,
   message,
