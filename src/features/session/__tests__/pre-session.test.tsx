@@ -66,6 +66,16 @@ describe('start conditions', () => {
     expect(getStartButton()).toBeDisabled();
   });
 
+  it('offers to edit a generated workout that needs edits', async () => {
+    await openPreSession(
+      await createServicesWithWorkout(buildWorkout([[]], { kind: 'generated' })),
+    );
+
+    await pressControl('Edit workout');
+
+    expect(screen.getByText('Saves as your own copy')).toBeOnTheScreen();
+  });
+
   it('shows the not-found state for a deleted workout', async () => {
     await openPreSession(await createTestServices(), 'deleted');
 

@@ -21,6 +21,8 @@ import { SessionTiming } from './session-timing';
 import { SoundSettings } from './sound-settings';
 import { StartFooter } from './start-footer';
 
+const EDITABLE_KINDS: Workout['kind'][] = ['saved', 'structured', 'generated'];
+
 interface SessionSetupProps {
   workout: Workout;
   combinationsByRound: Combination[][];
@@ -39,7 +41,7 @@ export function SessionSetup({
     ({ id, status }) => id === workout.id && status === 'locked',
   );
 
-  const editButton = (workout.kind === 'saved' || workout.kind === 'structured') && (
+  const editButton = EDITABLE_KINDS.includes(workout.kind) && (
     <PremiumButton
       label="Edit workout"
       icon={Pencil}
