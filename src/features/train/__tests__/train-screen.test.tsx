@@ -1,9 +1,10 @@
-import { saveSettings } from '@features/settings';
+import { insertSessionRecord } from '@features/history';
+import { getSettings, saveSettings } from '@features/settings';
 import { upsertWorkouts } from '@features/workouts';
 import { BUNDLED_WORKOUTS } from '@features/workouts/domain';
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@tests/create-test-services';
-import { buildWorkout } from '@tests/factories';
+import { buildSessionRecord, buildWorkout } from '@tests/factories';
 import { pressControl, renderRoute } from '@tests/render-app';
 
 const structuredName = BUNDLED_WORKOUTS.find(
@@ -46,6 +47,17 @@ it('marks the Starter as used', async () => {
   await renderRoute(services, 'Tabs');
 
   expect(screen.getByRole('button', { name: /^Starter Workout/ })).toHaveTextContent(/Used/);
+});
+
+it('selects the camp of the session that the hero starts', async () => {
+  const services = await createTestServices({ isPremium: true });
+  await saveSettings(services.database, { starterUsed: true });
+  await insertSessionRecord(services.database, buildSessionRecord({ discipline: 'karate' }));
+  await renderRoute(services, 'Tabs');
+
+  await pressControl(/^Start /);
+
+  expect((await getSettings(services.database)).campDiscipline).toBe('karate');
 });
 
 it('keeps the Starter variant of the discipline filter after a restart', async () => {

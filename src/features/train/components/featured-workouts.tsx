@@ -1,6 +1,6 @@
 import { useCampProgress } from '@features/camp';
 import { useLatestSessionRecord, WeekStrip } from '@features/history';
-import { useSettings } from '@features/settings';
+import { useSettings, useUpdateSettings } from '@features/settings';
 import { useWorkout } from '@features/workouts';
 import type { Workout } from '@features/workouts/domain';
 import type { ReactNode } from 'react';
@@ -14,6 +14,7 @@ import { StarterCard } from './starter-card';
 
 export function FeaturedWorkouts({ starter }: { starter: Workout }): ReactNode {
   const { starterUsed, campDiscipline } = useSettings();
+  const updateSettings = useUpdateSettings();
   const { isLocked, openWorkout } = useWorkoutAccess();
   const lastRecord = useLatestSessionRecord().data;
   const lastWorkoutQuery = useWorkout(lastRecord?.workoutId ?? '');
@@ -31,13 +32,16 @@ export function FeaturedWorkouts({ starter }: { starter: Workout }): ReactNode {
     nextCampSession: campQuery.data?.nextSession ?? null,
   });
 
+  function openHeroWorkout(): void {
+    const { kind, discipline } = hero.workout;
+    // Otherwise the Camp tab could show another discipline, without this session's progress.
+    if (kind === 'camp') updateSettings({ campDiscipline: discipline });
+    openWorkout(hero.workout);
+  }
+
   return (
     <>
-      <HeroCard
-        {...hero}
-        isLocked={isLocked(hero.workout)}
-        onStart={() => openWorkout(hero.workout)}
-      />
+      <HeroCard {...hero} isLocked={isLocked(hero.workout)} onStart={openHeroWorkout} />
       <ShortcutTiles />
       {lastRecord && <WeekStrip />}
       {hero.workout.kind !== 'starter' && <StarterCard starter={starter} />}
