@@ -88,6 +88,12 @@ describe('the code step', () => {
     expect(screen.getByRole('button', { name: 'Sign out' })).toBeVisible();
   });
 
+  it('confirms the sign-in', async () => {
+    await enterCode('123456');
+
+    expect(screen.getByText('You’re signed in')).toBeOnTheScreen();
+  });
+
   it('clears a rejected code and shows an error', async () => {
     api['/auth/verify'].mockImplementation(createErrorHandler(401, 'invalid_code'));
 
