@@ -1,3 +1,5 @@
+import { BUNDLED_COMBINATIONS } from '@features/combinations/domain';
+import { FINISH_ADAPTATIONS } from '@features/finishes/domain';
 import { expect, type Page, test } from '@playwright/test';
 
 import {
@@ -33,15 +35,21 @@ async function dragSequenceChip(page: Page, sourceName: string, targetName: stri
 }
 
 test('searching "teep" in Muay Thai lists only combinations with a teep', async ({ page }) => {
+  const expectedCount = [...BUNDLED_COMBINATIONS, ...FINISH_ADAPTATIONS].filter(
+    ({ discipline, strikes }) =>
+      discipline === 'muay_thai' && strikes.some((code) => code.endsWith('teep')),
+  ).length;
   await openLibrary(page);
 
   await searchLibrary(page, 'teep');
   await selectOption(page, 'Muay Thai');
 
+  // The list is virtualized, so only its count covers the rows that are not mounted.
+  await expect(getVisibleText(page, `${expectedCount} combinations`)).toBeVisible();
   const rows = getLibraryRows(page);
+  await expect(rows.first()).toBeVisible();
   await expect(rows.filter({ hasNotText: 'Muay Thai' })).toHaveCount(0);
   await expect(rows.filter({ hasNot: page.getByText(/^(Teep|Rear teep)$/) })).toHaveCount(0);
-  await expect(rows.first()).toBeVisible();
 });
 
 test('a combination with one strike is refused', async ({ page }) => {

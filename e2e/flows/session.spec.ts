@@ -41,6 +41,7 @@ test('a first workout is called strike by strike, and its record survives a rest
 
 test('a guest who starts the Starter Workout again gets the Paywall', async ({ page }) => {
   await completeSession(page);
+  await expect(getVisibleText(page, 'Starter Workout')).toBeVisible();
   await pressButton(page, 'Done');
   await pressButton(page, 'Back');
 
