@@ -18,6 +18,8 @@ function interpolateJoints(start: Pose, end: Pose, fraction: number): Pose['join
 /** Passes through the guard, so that a repeated strike is visibly thrown again. */
 export function getTransitionPose(start: Pose, end: Pose, progress: number): Pose {
   'worklet';
+  // The first frame's timestamp can precede the animation's start, which makes `progress` negative.
+  if (progress < 0) return start;
   const startsInGuard = start.activeParts.length === 0;
   const recoveryFraction = startsInGuard ? 0 : RECOVERY_FRACTION;
   if (progress < recoveryFraction) {

@@ -13,6 +13,10 @@ it('starts at the joints of the previous pose', () => {
   expect(getTransitionPose(jab, leadHook, 0).joints).toEqual(jab.joints);
 });
 
+it('stays in the previous pose while the progress is negative', () => {
+  expect(getTransitionPose(guard, jab, -0.01)).toEqual(guard);
+});
+
 it('ends at the next pose', () => {
   expect(getTransitionPose(jab, leadHook, 1)).toEqual(leadHook);
 });
