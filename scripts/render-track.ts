@@ -8,7 +8,7 @@ import { join } from 'node:path';
 
 import { DISCIPLINES, PACES } from '@core/training';
 import { CAMP_WORKOUTS } from '@features/camp/domain';
-import { BUNDLED_COMBINATIONS } from '@features/combinations/domain';
+import { BUNDLED_COMBINATIONS, MAX_STRIKE_COUNT } from '@features/combinations/domain';
 import { FINISH_ADAPTATIONS } from '@features/finishes/domain';
 import { buildTimeline, renderTrack } from '@features/playback/domain';
 import { DEFAULT_SETTINGS } from '@features/settings/domain';
@@ -21,7 +21,7 @@ const trackWorkoutSchema = timingSchema.omit({ rounds: true }).extend({
   pace: z.enum(PACES),
   encouragement: z.boolean().default(DEFAULT_SETTINGS.encouragement),
   combinationsByRound: z
-    .array(z.array(z.array(z.string()).min(1)).min(1))
+    .array(z.array(z.array(z.string()).min(1).max(MAX_STRIKE_COUNT)).min(1))
     .refine(
       (rounds) => timingSchema.shape.rounds.safeParse(rounds.length).success,
       'The round count is out of range',
