@@ -150,6 +150,14 @@ describe('ending', () => {
     expect(screen.getByText('Abandoned')).toBeOnTheScreen();
   });
 
+  it('says when a session ended before its first round', async () => {
+    await openSession();
+
+    await abandonSession();
+
+    expect(screen.getByRole('heading', { name: 'Stopped before the bell' })).toBeOnTheScreen();
+  });
+
   it('leaves only the tabs under History', async () => {
     await openSession();
     await completeSession();

@@ -3,7 +3,7 @@ import { SessionAchievements } from '@features/achievements';
 import { findCampSession } from '@features/camp/domain';
 import { SessionReport, useSessionRecord, WeekStrip } from '@features/history';
 import type { SessionRecord } from '@features/history/domain';
-import { Button, QueryView, Screen, Text } from '@shared/components';
+import { Button, EmptyState, QueryView, Screen, Text } from '@shared/components';
 import { joinMetadata } from '@shared/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -51,6 +51,12 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
                 <SessionAchievements sessionId={record.id} />
               </SessionReport>
               <WeekStrip />
+              {record.workSecDone === 0 && (
+                <EmptyState
+                  title="Stopped before the bell"
+                  message="Your rounds will be here when you’re ready."
+                />
+              )}
             </>
           )
         }
