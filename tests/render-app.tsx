@@ -8,9 +8,15 @@ import { RootNavigator } from '../src/navigation/root-navigator';
 import { AppProviders } from '../src/startup/app-providers';
 
 const SETTLE_ITERATION_COUNT = 5;
+const TAP_INTERVAL_MS = 500;
 
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Keeps the next press from counting as the second of a double tap. */
+export function advancePastDoubleTap() {
+  return advanceTime(TAP_INTERVAL_MS);
 }
 
 /** Flushes queries and mutations, and the renders and dependent queries that they cause. */

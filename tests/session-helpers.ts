@@ -2,16 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import type { TestServices } from './create-test-services';
 import { getFakePlayer } from './expo-audio-fake';
-import { advanceTime, flushUpdates, pressControl } from './render-app';
+import { advancePastDoubleTap, flushUpdates, pressControl } from './render-app';
 import { stallJs } from './stall-js';
-
-/** Longer than a double tap, so that the next press counts. */
-const TAP_INTERVAL_MS = 500;
 
 /** Presses Start, Pause or Resume. */
 export async function pressSessionControl(name: string) {
   await pressControl(name);
-  await advanceTime(TAP_INTERVAL_MS);
+  await advancePastDoubleTap();
 }
 
 /** Starts the workout that Pre-session shows. */

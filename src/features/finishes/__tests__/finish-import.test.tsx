@@ -4,7 +4,7 @@ import { createTestServices } from '@tests/create-test-services';
 import { buildWorkout, getCombinationIdsByRound } from '@tests/factories';
 import { FINISH_COMPATIBILITY_CASES } from '@tests/finish-compatibility-cases';
 import { addToRound, listSavedRounds, openImportSheet } from '@tests/finish-helpers';
-import { pressControl } from '@tests/render-app';
+import { advancePastDoubleTap, pressControl } from '@tests/render-app';
 import { createServicesWithWorkouts } from '@tests/workout-helpers';
 
 import { findFinish, FINISHES } from '../domain';
@@ -75,6 +75,7 @@ it('reverts the import on Undo', async () => {
   const services = await openSheetWithWorkout();
   await addToRound(2);
 
+  await advancePastDoubleTap();
   await pressControl('Undo');
 
   expect(screen.getByText('Your workouts are as they were.')).toBeOnTheScreen();
@@ -124,6 +125,7 @@ describe('without a compatible saved workout', () => {
     await openImportSheet(services, FINISH.id);
     await pressControl('Create workout');
 
+    await advancePastDoubleTap();
     await pressControl('Undo');
 
     expect(await listSavedRounds(services)).toEqual([]);

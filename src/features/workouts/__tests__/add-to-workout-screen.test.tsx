@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@tests/create-test-services';
 import { buildWorkout } from '@tests/factories';
 import { addToRound, listSavedRounds } from '@tests/finish-helpers';
-import { pressControl, renderRoute } from '@tests/render-app';
+import { advancePastDoubleTap, pressControl, renderRoute } from '@tests/render-app';
 import { createServicesWithWorkouts } from '@tests/workout-helpers';
 import times from 'lodash/times';
 
@@ -83,7 +83,17 @@ it('keeps the selection for a retry when the write fails', async () => {
   await addToRound(1);
   expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
 
+  await advancePastDoubleTap();
   await pressControl('Add to 1 round');
+  expect(await listSavedRounds(services)).toEqual([[[ADDED_ID]]]);
+});
+
+it('ignores the second tap of a double tap, which lands on Undo', async () => {
+  const services = await openSheet([[]]);
+
+  await addToRound(1);
+  await pressControl('Undo');
+
   expect(await listSavedRounds(services)).toEqual([[[ADDED_ID]]]);
 });
 
@@ -92,9 +102,11 @@ it('keeps Undo available when it fails', async () => {
   await addToRound(1);
   jest.spyOn(services.database, 'runTransaction').mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
+  await advancePastDoubleTap();
   await pressControl('Undo');
   expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
 
+  await advancePastDoubleTap();
   await pressControl('Undo');
   expect(await listSavedRounds(services)).toEqual([[[]]]);
 });

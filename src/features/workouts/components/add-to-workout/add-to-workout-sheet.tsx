@@ -1,5 +1,6 @@
 import { Button, Notice, SAVE_FAILED_NOTICE, Sheet, SheetFooterSpacer } from '@shared/components';
 import { formatCount } from '@shared/format';
+import { useDoubleTapGuard } from '@shared/hooks';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -42,6 +43,8 @@ export function AddToWorkoutSheet({
     workout: savedWorkouts[0] ?? drillWorkout,
     roundIndexes: [],
   });
+  // Undo and the submit button replace each other under the finger.
+  const runOnSingleTap = useDoubleTapGuard({ isMountedByTap: false });
   const addition = addMutation.data;
   const isError = addMutation.isError || undoMutation.isError;
   const submitLabel = getSubmitLabel(options, selection);
@@ -70,7 +73,7 @@ export function AddToWorkoutSheet({
         variant="secondary"
         className="grow"
         isBusy={undoMutation.isPending}
-        onPress={() => undoMutation.mutate(addition)}
+        onPress={() => runOnSingleTap(() => undoMutation.mutate(addition))}
       />
       <Button
         label="Open workout"
@@ -84,7 +87,7 @@ export function AddToWorkoutSheet({
       label={submitLabel ?? 'Pick a round'}
       disabled={submitLabel === null}
       isBusy={addMutation.isPending}
-      onPress={submitSelection}
+      onPress={() => runOnSingleTap(submitSelection)}
     />
   );
 
