@@ -13,10 +13,10 @@ import { CodeField } from './code-field';
 import { CooldownText } from './cooldown-text';
 
 /** The server invalidates a code after this many wrong attempts, without saying so. */
-const MAXIMUM_ATTEMPT_COUNT = 3;
+const MAX_ATTEMPT_COUNT = 3;
 
 function getRejectionMessage(attemptCount: number): string {
-  return attemptCount < MAXIMUM_ATTEMPT_COUNT
+  return attemptCount < MAX_ATTEMPT_COUNT
     ? 'That code is wrong or has expired. Try again.'
     : 'Too many wrong tries. Resend the code to get a new one.';
 }

@@ -67,9 +67,7 @@ describe('start conditions', () => {
   });
 
   it('offers to edit a generated workout that needs edits', async () => {
-    await openPreSession(
-      await createServicesWithWorkout(buildWorkout([[]], { kind: 'generated' })),
-    );
+    await openPreSession(await createSessionServices(buildWorkout([[]], { kind: 'generated' })));
 
     await pressControl('Edit workout');
 

@@ -7,7 +7,7 @@ import { getStrike, type StrikeCode } from '../domain';
 
 type PoseProps = Pick<FigureProps, 'pose' | 'isMirrored'>;
 
-interface StrikeFigureProps extends Omit<FigureProps, keyof PoseProps> {
+export interface StrikeFigureProps extends Omit<FigureProps, keyof PoseProps> {
   /** `undefined` shows the guard. */
   strikeCode: StrikeCode | undefined;
 }

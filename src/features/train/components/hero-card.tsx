@@ -1,6 +1,4 @@
-import type { Discipline } from '@core/training';
-import { StrikeFigure } from '@features/strikes';
-import type { StrikeCode } from '@features/strikes/domain';
+import { DisciplineFigure } from '@features/strikes';
 import { formatWorkoutLength, type Workout } from '@features/workouts/domain';
 import { Button, Text } from '@shared/components';
 import Lock from 'lucide-react-native/icons/lock';
@@ -8,12 +6,6 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-const HERO_STRIKES: Record<Discipline, StrikeCode> = {
-  boxing: 'cross',
-  muay_thai: 'rear_knee',
-  kickboxing: 'rear_roundhouse',
-  karate: 'side_kick',
-};
 const FIGURE_WIDTH_RATIO = 0.48;
 const MAX_LARGE_TITLE_LENGTH = 16;
 
@@ -34,8 +26,8 @@ export function HeroCard({ eyebrow, workout, isLocked, onStart }: HeroCardProps)
   return (
     <View className="min-h-[216px] justify-between gap-3 overflow-hidden rounded-3xl bg-accent p-5">
       <View className="absolute bottom-2 right-0">
-        <StrikeFigure
-          strikeCode={HERO_STRIKES[workout.discipline]}
+        <DisciplineFigure
+          discipline={workout.discipline}
           size={figureSize}
           tone="onAccent"
           backgroundColor="accent"

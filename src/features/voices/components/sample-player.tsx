@@ -16,14 +16,14 @@ import type { SampleState } from '../hooks/use-voice-sample';
 
 const BAR_WIDTH = 3;
 const BAR_PITCH = 6;
-const MINIMUM_BAR_HEIGHT = 4;
-const MAXIMUM_BAR_HEIGHT = 28;
+const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 28;
 
 /** A decorative speech-like pattern that differs for each `seed`. */
 function getBarHeight(seed: string, barIndex: number): number {
   const envelope = Math.abs(Math.sin(barIndex / 3.5 + seed.charCodeAt(0)));
   const jitter = Math.abs(Math.sin(barIndex * seed.charCodeAt(barIndex % seed.length)));
-  return Math.max(MINIMUM_BAR_HEIGHT, (MAXIMUM_BAR_HEIGHT * envelope * (1 + jitter)) / 2);
+  return Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * envelope * (1 + jitter)) / 2);
 }
 
 function Bars({ seed, width, color }: { seed: string; width: number; color: string }): ReactNode {
@@ -93,7 +93,7 @@ export function SamplePlayer({ voiceName, state, onToggle }: SamplePlayerProps):
       )}
       <View
         className="flex-1"
-        style={{ height: MAXIMUM_BAR_HEIGHT }}
+        style={{ height: MAX_BAR_HEIGHT }}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         <Bars seed={voiceName} width={width} color={colors.figureFar} />

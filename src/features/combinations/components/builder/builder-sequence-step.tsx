@@ -88,8 +88,8 @@ export function BuilderSequenceStep({ title, onContinue }: BuilderSequenceStepPr
             <StrikePalette
               key={discipline}
               discipline={discipline}
-              pickedCodes={strikeCodes}
-              onPick={editor.addStrike}
+              selectedCodes={strikeCodes}
+              onSelect={editor.addStrike}
             />
           </View>
         </ScrollView>

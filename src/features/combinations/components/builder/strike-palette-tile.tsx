@@ -9,7 +9,7 @@ interface TileContentProps {
   discipline: Discipline;
 }
 
-/** Memoized, so that a pick does not redraw every figure in the palette. */
+/** Memoized, so that a selection does not redraw every figure in the palette. */
 const TileContent = memo(function TileContent({ strike, discipline }: TileContentProps): ReactNode {
   const japaneseName = getJapaneseName(strike, discipline);
 
@@ -29,28 +29,28 @@ const TileContent = memo(function TileContent({ strike, discipline }: TileConten
 });
 
 interface StrikePaletteTileProps extends TileContentProps {
-  pickCount: number;
+  selectionCount: number;
   onPress: () => void;
 }
 
 export function StrikePaletteTile({
   strike,
   discipline,
-  pickCount,
+  selectionCount,
   onPress,
 }: StrikePaletteTileProps): ReactNode {
-  const isPicked = pickCount > 0;
+  const isSelected = selectionCount > 0;
 
   return (
     <PressableCard
       aria-label={`Add ${strike.label}`}
-      className={`grow items-center gap-0.5 rounded-[20px] px-0.5 py-2.5 ${isPicked ? 'border-accent' : ''}`}
+      className={`grow items-center gap-0.5 rounded-[20px] px-0.5 py-2.5 ${isSelected ? 'border-accent' : ''}`}
       onPress={onPress}
     >
       <TileContent strike={strike} discipline={discipline} />
-      {isPicked && (
+      {isSelected && (
         <Text variant="chip" color="accent" className="absolute left-2.5 top-2">
-          ×{pickCount}
+          ×{selectionCount}
         </Text>
       )}
     </PressableCard>

@@ -10,13 +10,17 @@ import { StrikePaletteTile } from './strike-palette-tile';
 
 interface StrikePaletteProps {
   discipline: Discipline;
-  pickedCodes: readonly StrikeCode[];
-  onPick: (code: StrikeCode) => void;
+  selectedCodes: readonly StrikeCode[];
+  onSelect: (code: StrikeCode) => void;
 }
 
-export function StrikePalette({ discipline, pickedCodes, onPick }: StrikePaletteProps): ReactNode {
+export function StrikePalette({
+  discipline,
+  selectedCodes,
+  onSelect,
+}: StrikePaletteProps): ReactNode {
   const [movementFilter, setMovementFilter] = useState<Movement | 'all'>('all');
-  const pickCountsByCode = countBy(pickedCodes);
+  const selectionCountsByCode = countBy(selectedCodes);
   const strikes = listDisciplineStrikes(discipline).filter(
     ({ movement }) => movementFilter === 'all' || movement === movementFilter,
   );
@@ -37,8 +41,8 @@ export function StrikePalette({ discipline, pickedCodes, onPick }: StrikePalette
             <StrikePaletteTile
               strike={strike}
               discipline={discipline}
-              pickCount={pickCountsByCode[strike.code] ?? 0}
-              onPress={() => onPick(strike.code)}
+              selectionCount={selectionCountsByCode[strike.code] ?? 0}
+              onPress={() => onSelect(strike.code)}
             />
           </View>
         ))}

@@ -9,9 +9,9 @@ import { WorkView } from './work-view';
 
 /** Fills the space between the countdown and the controls. Its content fits without scrolling. */
 export function SessionBody({ session }: { session: LiveSession }): ReactNode {
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const [layout, setLayout] = useState<LayoutRectangle>();
-  const area = layout ?? { width: window.width, height: window.height / 2 };
+  const area = layout ?? { width: windowSize.width, height: windowSize.height / 2 };
   const mode = useSessionState(session, ({ playback, display, recordStatus }) =>
     playback.status === 'paused' || recordStatus === 'failed' ? 'paused' : display.phase.kind,
   );

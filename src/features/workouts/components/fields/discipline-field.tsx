@@ -1,16 +1,8 @@
 import { type Discipline, DISCIPLINE_LABELS, DISCIPLINES } from '@core/training';
-import { StrikeFigure } from '@features/strikes';
-import type { StrikeCode } from '@features/strikes/domain';
+import { DisciplineFigure } from '@features/strikes';
 import { PressableCard, Text } from '@shared/components';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-
-const STRIKE_CODES: Record<Discipline, StrikeCode> = {
-  boxing: 'cross',
-  muay_thai: 'rear_knee',
-  kickboxing: 'rear_roundhouse',
-  karate: 'side_kick',
-};
 
 interface DisciplineFieldProps {
   discipline: Discipline;
@@ -29,7 +21,7 @@ export function DisciplineField({ discipline, onChange }: DisciplineFieldProps):
           onPress={() => onChange(option)}
         >
           <View className="pt-2">
-            <StrikeFigure strikeCode={STRIKE_CODES[option]} size={58} backgroundColor="card" />
+            <DisciplineFigure discipline={option} size={58} backgroundColor="card" />
           </View>
           <Text
             variant="chip"
