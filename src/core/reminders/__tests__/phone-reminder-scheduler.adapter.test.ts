@@ -3,7 +3,9 @@ import * as Notifications from 'expo-notifications';
 import { phoneReminderScheduler } from '../phone-reminder-scheduler';
 
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: { DEFAULT: 5 },
+  IosAuthorizationStatus: { PROVISIONAL: 3 },
+  SchedulableTriggerInputTypes: { WEEKLY: 'weekly' },
   cancelAllScheduledNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
