@@ -4,7 +4,7 @@ import { createTestServices } from '@tests/create-test-services';
 import { buildWorkout } from '@tests/factories';
 import { addToRound, listSavedRounds, openImportSheet } from '@tests/finish-helpers';
 import { advanceTime, enterText, pressControl, renderRoute } from '@tests/render-app';
-import { seekSession, startSession } from '@tests/session-helpers';
+import { completeSession, seekSession, startSession } from '@tests/session-helpers';
 import { createServicesWithWorkouts } from '@tests/workout-helpers';
 
 import { findFinish } from '../domain';
@@ -89,6 +89,21 @@ describe('in the editor', () => {
     await pressControl(STUDY_LINK_NAME, 'link');
 
     expect(screen.getByText(FINISH.observedText)).toBeOnTheScreen();
+  });
+
+  it('leaves the Summary of a session that its study started over unsaved changes', async () => {
+    await openImportedWorkout('WorkoutEditor');
+    await enterText('Name', 'Renamed');
+    await pressControl(/^Round 2/, 'radio');
+    await pressControl(STUDY_LINK_NAME, 'link');
+    await pressControl(/^Test Workout/);
+    await startSession();
+    await completeSession();
+
+    await pressControl('Done');
+    await pressControl('Back');
+
+    expect(screen.getByRole('heading', { name: FINISH.title })).toBeOnTheScreen();
   });
 
   it('survives an edit', async () => {

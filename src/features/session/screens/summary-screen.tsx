@@ -33,6 +33,9 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
 
   /** Keeps only the tabs under History, so that Back does not return to the workout's screens. */
   function openHistory(): void {
+    // An editor's unsaved changes would block `popToTop` and leave the Summary under History.
+    const isEditorOpen = navigation.getState().routes.some(({ name }) => name === 'WorkoutEditor');
+    if (isEditorOpen) return navigation.replace('History');
     navigation.popToTop();
     navigation.navigate('History');
   }
@@ -54,7 +57,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
               {record.workSecDone === 0 && (
                 <EmptyState
                   title="Stopped before the bell"
-                  message="Your rounds will be here when you’re ready."
+                  message="Come back when you’re ready."
                 />
               )}
             </>
