@@ -1,8 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Figure, type PoseName } from '../figure';
 import { Text } from './text';
+
+/** Below this window height, a full-size figure would push the message out of view. */
+const MIN_FULL_FIGURE_HEIGHT = 700;
 
 interface EmptyStateProps {
   title: string;
@@ -17,9 +20,11 @@ export function EmptyState({
   pose = 'guard',
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
+  const isCompact = useWindowDimensions().height < MIN_FULL_FIGURE_HEIGHT;
+
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-6">
-      <Figure pose={pose} size={156} />
+    <View className="grow items-center justify-center gap-2 px-4 pb-4">
+      <Figure pose={pose} size={isCompact ? 88 : 156} />
       <Text variant="heading" role="heading" className="pt-2 text-center">
         {title}
       </Text>

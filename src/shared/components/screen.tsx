@@ -7,6 +7,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
+import { ScreenTitle } from './screen-title';
 import { Text } from './text';
 
 const SCREEN_MARGIN = 16;
@@ -121,9 +122,7 @@ export function StackScreen({
     <Screen header={header} {...screenProps}>
       {title ? (
         <View className="gap-1">
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
+          <ScreenTitle title={title} />
           {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
         </View>
       ) : null}

@@ -7,6 +7,8 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 const FIGURE_WIDTH_RATIO = 0.48;
+/** The margins and the text column, which the figure must leave free. */
+const RESERVED_WIDTH = 184;
 const MAX_LARGE_TITLE_LENGTH = 16;
 
 interface HeroCardProps {
@@ -17,7 +19,8 @@ interface HeroCardProps {
 }
 
 export function HeroCard({ eyebrow, workout, isLocked, onStart }: HeroCardProps): ReactNode {
-  const figureSize = useWindowDimensions().width * FIGURE_WIDTH_RATIO;
+  const { width } = useWindowDimensions();
+  const figureSize = Math.min(width * FIGURE_WIDTH_RATIO, width - RESERVED_WIDTH);
   const titleClass =
     workout.name.length > MAX_LARGE_TITLE_LENGTH
       ? 'text-[32px] leading-[35px]'

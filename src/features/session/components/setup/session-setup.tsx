@@ -6,7 +6,7 @@ import { useSettings } from '@features/settings';
 import { PremiumButton } from '@features/subscription';
 import { VoiceFallbackNotice } from '@features/voices';
 import { needsEdits, type Workout } from '@features/workouts/domain';
-import { Notice, StackScreen, Text } from '@shared/components';
+import { Notice, ScreenTitle, StackScreen, Text } from '@shared/components';
 import { joinMetadata } from '@shared/format';
 import Ear from 'lucide-react-native/icons/ear';
 import Lock from 'lucide-react-native/icons/lock';
@@ -63,9 +63,7 @@ export function SessionSetup({
         <Text variant="label" color="accent">
           {joinMetadata(DISCIPLINE_LABELS[workout.discipline], LEVEL_LABELS[workout.level])}
         </Text>
-        <Text variant="title" role="heading">
-          {workout.name}
-        </Text>
+        <ScreenTitle title={workout.name} />
         {workout.purpose && <Text color="textSecondary">{workout.purpose}</Text>}
       </View>
       {needsEdits(workout) && (
