@@ -10,6 +10,7 @@ import {
 } from '../support/app';
 import { captureState, test } from '../support/screenshots';
 import {
+  abandonSession,
   completeSession,
   pressSessionControl,
   seekSession,
@@ -96,6 +97,14 @@ test('audio and storage failures', async ({ page }) => {
   await pressButton(page, 'End workout');
   await expect(getVisibleText(page, 'Try again')).toBeVisible();
   await captureState(page, 'session-save-failed');
+});
+
+test('an end before the first bell', async ({ page }) => {
+  await openStarter(page);
+  await selectOption(page, '60 s');
+  await startSession(page);
+  await abandonSession(page);
+  await captureState(page, 'summary-before-first-bell');
 });
 
 test('a workout that needs edits', async ({ page }) => {

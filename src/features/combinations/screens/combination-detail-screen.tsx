@@ -1,15 +1,13 @@
 import { type ScreenProps, useAppNavigation } from '@core/routes';
 import { DISCIPLINE_LABELS, FOCUS_LABELS, LEVEL_LABELS } from '@core/training';
 import { CombinationPreview } from '@features/playback';
-import { StrikeSheet } from '@features/strikes';
-import type { StrikeCode } from '@features/strikes/domain';
 import { PremiumButton } from '@features/subscription';
 import { StackScreen, Text } from '@shared/components';
 import { joinMetadata } from '@shared/format';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CombinationLoader } from '../components/combination-loader';
@@ -20,7 +18,6 @@ import type { Combination } from '../domain';
 
 function CombinationDetail({ combination }: { combination: Combination }): ReactNode {
   const navigation = useAppNavigation();
-  const [openStrikeCode, setOpenStrikeCode] = useState<StrikeCode | null>(null);
   const { id, name, discipline, level, focusTags, strikes, coachingNote, finishId } = combination;
   const isEditable = combination.source === 'user';
 
@@ -52,16 +49,11 @@ function CombinationDetail({ combination }: { combination: Combination }): React
         />
       }
     >
-      <CombinationPreview strikeCodes={strikes} onPressStrike={setOpenStrikeCode}>
+      <CombinationPreview strikeCodes={strikes} discipline={discipline}>
         {coachingNote !== null && <Text color="textSecondary">{coachingNote}</Text>}
         {finishId !== null && <FinishStudyLink finishId={finishId} />}
       </CombinationPreview>
       <TechniqueList combination={combination} />
-      <StrikeSheet
-        strikeCode={openStrikeCode}
-        discipline={discipline}
-        onClose={() => setOpenStrikeCode(null)}
-      />
     </StackScreen>
   );
 }

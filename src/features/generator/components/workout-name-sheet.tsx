@@ -1,6 +1,6 @@
 import { workoutDraftSchema } from '@features/workouts/domain';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { Button, Sheet, NameField } from '@shared/components';
+import { Button, NameField, Sheet } from '@shared/components';
 import { type PromptCallbacks, usePromptSheet } from '@shared/hooks';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';

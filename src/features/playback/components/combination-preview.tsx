@@ -1,4 +1,5 @@
-import { AnimatedStrikeFigure, StrikeChips, StrikeFigure } from '@features/strikes';
+import type { Discipline } from '@core/training';
+import { AnimatedStrikeFigure, StrikeChips, StrikeFigure, StrikeSheet } from '@features/strikes';
 import type { StrikeCode } from '@features/strikes/domain';
 import { Card, IconButton, Text } from '@shared/components';
 import Play from 'lucide-react-native/icons/play';
@@ -13,8 +14,8 @@ const MAX_FIGURES_PER_ROW = 4;
 
 interface CombinationPreviewProps extends PropsWithChildren {
   strikeCodes: readonly StrikeCode[];
+  discipline: Discipline;
   label?: string;
-  onPressStrike?: (strikeCode: StrikeCode) => void;
 }
 
 /**
@@ -23,11 +24,12 @@ interface CombinationPreviewProps extends PropsWithChildren {
  */
 export function CombinationPreview({
   strikeCodes,
+  discipline,
   label = 'Preview',
-  onPressStrike,
   children,
 }: CombinationPreviewProps): ReactNode {
   const { isPlaying, activeIndex, togglePreview } = useCombinationPreview(strikeCodes);
+  const [openStrikeCode, setOpenStrikeCode] = useState<StrikeCode | null>(null);
   const [areaWidth, setAreaWidth] = useState(0);
   const rowCount = Math.ceil(strikeCodes.length / MAX_FIGURES_PER_ROW);
   const cellWidth = Math.floor(areaWidth / Math.ceil(strikeCodes.length / rowCount));
@@ -70,9 +72,14 @@ export function CombinationPreview({
       <StrikeChips
         strikeCodes={strikeCodes}
         activeIndex={activeIndex}
-        onPressStrike={onPressStrike}
+        onPressStrike={setOpenStrikeCode}
       />
       {children}
+      <StrikeSheet
+        strikeCode={openStrikeCode}
+        discipline={discipline}
+        onClose={() => setOpenStrikeCode(null)}
+      />
     </Card>
   );
 }

@@ -67,7 +67,7 @@ export function BuilderDetailsStep({
       }
     >
       <BuilderDetailsFields />
-      <CombinationPreview strikeCodes={sequence.map(({ code }) => code)} />
+      <CombinationPreview strikeCodes={sequence.map(({ code }) => code)} discipline={discipline} />
       {pendingSave && (
         <ConfirmSheet
           title="Change its discipline?"
