@@ -1,6 +1,5 @@
 import type { DownloadOptions, FileLocation, FileStore } from '@core/files';
-import { md5 } from '@noble/hashes/legacy';
-import { bytesToHex } from '@noble/hashes/utils';
+import SparkMD5 from 'spark-md5';
 
 interface FakeFileStoreOptions {
   readAsset: FileStore['readAsset'];
@@ -67,7 +66,10 @@ export function createFakeFileStore({ readAsset, createUri }: FakeFileStoreOptio
       files.set(getPath(destination), await getFile(source));
       files.delete(getPath(source));
     },
-    getChecksum: async (location) => bytesToHex(md5(await fileStore.readFile(location))),
+    async getChecksum(location) {
+      const file = await getFile(location);
+      return SparkMD5.ArrayBuffer.hash(await file.arrayBuffer());
+    },
     deleteFile: (location) => files.delete(getPath(location)),
     getAvailableBytes: () => fileStore.availableBytes,
   };
