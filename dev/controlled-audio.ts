@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** The real player, with controls that act on it without the app's knowledge, as the OS does. */
 interface ControlledAudio {
-  /** While `isFailing` is true, creating a player rejects. */
-  state: StoreApi<{ isFailing: boolean }>;
+  /** Creating a player rejects while `isFailing` is true, and takes `latencyMs`. */
+  state: StoreApi<{ isFailing: boolean; latencyMs: number }>;
   createAudioPlayer: CreateAudioPlayer;
   /** Returns `undefined` when no player exists. */
   getStatus: () => AudioPlayerStatus | undefined;
@@ -17,13 +17,15 @@ interface ControlledAudio {
 }
 
 export function createControlledAudio(): ControlledAudio {
-  const state = createStore(() => ({ isFailing: false }));
+  const state = createStore(() => ({ isFailing: false, latencyMs: 0 }));
   let activePlayer: AudioPlayer | undefined;
 
   return {
     state,
     async createAudioPlayer(uri, onEvent) {
-      if (state.getState().isFailing) throw new Error('Simulated audio player failure');
+      const { isFailing, latencyMs } = state.getState();
+      if (latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, latencyMs));
+      if (isFailing) throw new Error('Simulated audio player failure');
       const player = await createPhoneAudioPlayer(uri, onEvent);
       activePlayer = player;
       return {

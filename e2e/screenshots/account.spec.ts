@@ -69,8 +69,10 @@ test('signed-in account', async ({ page }) => {
   await pressButton(page, 'Delete account');
   await captureState(page, 'account-delete');
 
-  await page.route('**/account', (route) => route.abort());
+  await page.route('**/account', noop);
   await pressButton(page, 'Delete my account');
+  await captureState(page, 'account-deleting');
+
   await expect(getVisibleText(page, 'Couldn’t delete your account')).toBeVisible();
   await captureState(page, 'account-delete-failed');
 

@@ -51,3 +51,14 @@ test('Pre-session without the selected voice', async ({ page }) => {
   await getVisibleText(page, 'Using the default voice').scrollIntoViewIfNeeded();
   await captureState(page, 'pre-session-voice-fallback');
 });
+
+test('Add to workout while its query fails', async ({ page }) => {
+  await openApp(page, { isPremium: true });
+  await executeSql(page, 'ALTER TABLE workouts RENAME TO unreadable');
+  await restartApp(page);
+  await openTab(page, 'Library');
+  await pressButton(page, /^The One-Two Boxing/);
+  await pressButton(page, 'Add to workout');
+  await expectHeading(page, 'That didn’t load');
+  await captureState(page, 'add-to-workout-error');
+});

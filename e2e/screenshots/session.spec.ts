@@ -99,6 +99,14 @@ test('audio and storage failures', async ({ page }) => {
   await captureState(page, 'session-save-failed');
 });
 
+test('a slow player', async ({ page }) => {
+  await openStarter(page);
+  await page.evaluate(() => roundcallDev.audio.state.setState({ latencyMs: 60_000 }));
+  await pressButton(page, 'Start');
+  await expect(getVisibleText(page, 'Preparing your trainer…')).toBeVisible();
+  await captureState(page, 'session-preparing');
+});
+
 test('an end before the first bell', async ({ page }) => {
   await openStarter(page);
   await selectOption(page, '60 s');

@@ -60,6 +60,16 @@ test('voice update and missing pack', async ({ page }) => {
   await captureState(page, 'voices-fallback');
 });
 
+test('voice sample slow and down', async ({ page }) => {
+  await page.route(/\/sample$/, noop);
+  await openVoicePicker(page);
+  await pressButton(page, 'Play sample of Fraser');
+  await captureState(page, 'voices-sample-loading');
+
+  await expect(getVisibleText(page, 'Couldn’t play the sample')).toBeVisible();
+  await captureState(page, 'voices-sample-failed');
+});
+
 test('voice catalog slow and down', async ({ page }) => {
   await page.route(CATALOG_URL, noop);
   await openVoicePicker(page);
