@@ -43,3 +43,15 @@ export const MOVEMENT_LABELS: Record<Movement, string> = {
   elbow: 'Elbows',
   defense: 'Defense',
 };
+
+/** The fields that the Generator takes and that every workout has. */
+export interface WorkoutOptions {
+  discipline: Discipline;
+  level: Level;
+  focus: Focus;
+  pace: Pace;
+  rounds: number;
+  workSec: number;
+  restSec: number;
+  tempo: number;
+}

@@ -1,4 +1,6 @@
-function padTwoDigits(value: number): string {
+import { type Discipline, DISCIPLINE_LABELS } from '@core/training';
+
+export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
@@ -24,4 +26,8 @@ export function joinMetadata(...parts: string[]): string {
 export function formatList(items: readonly (string | number)[]): string {
   if (items.length < 2) return items.join('');
   return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+export function formatDisciplineList(disciplines: readonly Discipline[]): string {
+  return formatList(disciplines.map((discipline) => DISCIPLINE_LABELS[discipline]));
 }

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@core/database';
 import { listCampSessionTotals } from '@features/history';
 
-import { findCampSession, getCampProgress } from './domain';
+import { findCampSession, findLockedSession, getCampProgress } from './domain';
 
 export class CampSessionLockedError extends Error {
   override name = 'CampSessionLockedError';
@@ -16,8 +16,8 @@ export async function assertCampSessionUnlocked(
   if (!campSession) return;
 
   const totals = await listCampSessionTotals(executor);
-  const { sessions } = getCampProgress(campSession.workout.discipline, totals);
-  if (sessions.some(({ id, status }) => id === workoutId && status === 'locked')) {
+  const progress = getCampProgress(campSession.workout.discipline, totals);
+  if (findLockedSession(progress, workoutId)) {
     throw new CampSessionLockedError(
       `Camp session "${workoutId}" is locked: session ${campSession.order - 1} is not completed`,
     );

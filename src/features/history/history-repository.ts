@@ -21,6 +21,8 @@ const SELECT_SESSIONS = `
     strike_counts_json AS strikeCountsJson, status, camp_session_id AS campSessionId
   FROM sessions`;
 
+const SELECT_NEWEST_SESSIONS = `${SELECT_SESSIONS} ORDER BY started_at DESC, id DESC`;
+
 function parseSessionRow({ strikeCountsJson, ...columns }: SessionRow): StoredSessionRecord {
   return {
     ...columns,
@@ -75,7 +77,7 @@ export async function listSessionRecords(
   pageIndex = 0,
 ): Promise<StoredSessionRecord[]> {
   const rows = await executor.getAllAsync<SessionRow>(
-    `${SELECT_SESSIONS} ORDER BY started_at DESC, id DESC LIMIT ? OFFSET ?`,
+    `${SELECT_NEWEST_SESSIONS} LIMIT ? OFFSET ?`,
     [HISTORY_PAGE_SIZE, pageIndex * HISTORY_PAGE_SIZE],
   );
   return rows.map(parseSessionRow);
@@ -84,7 +86,8 @@ export async function listSessionRecords(
 export async function findLatestSessionRecord(
   executor: SqlExecutor,
 ): Promise<StoredSessionRecord | null> {
-  return (await listSessionRecords(executor))[0] ?? null;
+  const row = await executor.getFirstAsync<SessionRow>(`${SELECT_NEWEST_SESSIONS} LIMIT 1`, []);
+  return row && parseSessionRow(row);
 }
 
 /** Returns the totals of each week that has a session, newest first. */

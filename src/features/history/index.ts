@@ -8,5 +8,6 @@ export {
   useLatestSessionRecord,
   useSessionRecord,
 } from './hooks/use-history';
+export { useToday } from './hooks/use-today';
 export { HistoryDetailScreen } from './screens/history-detail-screen';
 export { HistoryScreen } from './screens/history-screen';

@@ -1,6 +1,6 @@
 import type { Clock } from '@core/clock';
+import { addForegroundListener } from '@shared/app-state';
 import sortedLastIndex from 'lodash/sortedLastIndex';
-import { AppState, type NativeEventSubscription } from 'react-native';
 
 import { getClockPositionMs, type PlaybackState } from './domain/playback-state';
 import { listDisplayChangeTimesMs, type Timeline } from './domain/timeline';
@@ -25,7 +25,7 @@ export function createReconcileScheduler(
 ): ReconcileScheduler {
   const changeTimesMs = listDisplayChangeTimesMs(timeline);
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
-  let appStateSubscription: NativeEventSubscription | undefined;
+  let removeForegroundListener: (() => void) | undefined;
 
   function getDelayMs(state: PlaybackState): number {
     if (state.status === 'starting') return START_POLL_INTERVAL_MS;
@@ -40,14 +40,12 @@ export function createReconcileScheduler(
     schedule(state) {
       clearTimeout(timeoutId);
       timeoutId = setTimeout(reconcile, getDelayMs(state));
-      appStateSubscription ??= AppState.addEventListener('change', (appState) => {
-        if (appState === 'active') reconcile();
-      });
+      removeForegroundListener ??= addForegroundListener(reconcile);
     },
     cancel() {
       clearTimeout(timeoutId);
-      appStateSubscription?.remove();
-      appStateSubscription = undefined;
+      removeForegroundListener?.();
+      removeForegroundListener = undefined;
     },
   };
 }

@@ -1,3 +1,4 @@
+export { LockableButton } from './components/lockable-button';
 export { PremiumButton } from './components/premium-button';
 export { PremiumLock } from './components/premium-lock';
 export { SubscriptionSection } from './components/subscription-section';

@@ -1,3 +1,4 @@
+export { EncouragementRow } from './components/encouragement-row';
 export { VoiceFallbackNotice } from './components/voice-fallback-notice';
 export { VoiceRow } from './components/voice-row';
 export { useActiveVoice } from './hooks/use-active-voice';

@@ -27,7 +27,7 @@ export function fetchBundledPack(
   });
 }
 
-export function getVoiceQueryOptions(
+export function createVoiceQuery(
   services: VoiceServices,
   voiceId: string,
 ): FetchQueryOptions<LoadedVoice> {
@@ -50,5 +50,5 @@ export function fetchVoice(
   services: VoiceServices,
   voiceId: string,
 ): Promise<LoadedVoice> {
-  return queryClient.fetchQuery(getVoiceQueryOptions(services, voiceId));
+  return queryClient.fetchQuery(createVoiceQuery(services, voiceId));
 }

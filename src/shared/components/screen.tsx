@@ -6,6 +6,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFooterInset } from '../hooks/use-footer-inset';
 import { IconButton } from './icon-button';
 import { ScreenTitle } from './screen-title';
 import { Text } from './text';
@@ -35,6 +36,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const footerInset = useFooterInset();
   const contentBottomInset = footer || hasTabBar ? 0 : insets.bottom;
 
   return (
@@ -69,7 +71,7 @@ export function Screen({
       {footer ? (
         <View
           className={`gap-2 px-4 pt-3 ${isScrollable ? 'border-t border-border' : ''}`}
-          style={{ paddingBottom: Math.max(insets.bottom + 4, SCREEN_MARGIN) }}
+          style={{ paddingBottom: footerInset }}
         >
           {footer}
         </View>

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FieldError } from './field-error';
+import { InlineAlert } from './inline-alert';
 import { Text } from './text';
 
 interface SectionProps {
@@ -17,7 +17,7 @@ export function Section({ label, error, children }: PropsWithChildren<SectionPro
         {label}
       </Text>
       {children}
-      <FieldError message={error} />
+      <InlineAlert message={error} />
     </View>
   );
 }

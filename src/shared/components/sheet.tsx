@@ -12,8 +12,8 @@ import {
   useState,
 } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFooterInset } from '../hooks/use-footer-inset';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -48,7 +48,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const colors = useThemeColors();
-  const insets = useSafeAreaInsets();
+  const footerInset = useFooterInset();
   const { fontScale } = useWindowDimensions();
   const needsScrollView = !isScrollable && fontScale > MAX_CONTENT_HEIGHT_FONT_SCALE;
   const isTall = isScrollable || needsScrollView;
@@ -97,7 +97,7 @@ export function Sheet({
   const footerView = (
     <View
       className="gap-2 bg-card px-4 pt-3"
-      style={{ paddingBottom: Math.max(insets.bottom + 4, 16) }}
+      style={{ paddingBottom: footerInset }}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
       {footer}

@@ -24,6 +24,11 @@ export const SAVE_FAILED_NOTICE: NoticeProps = {
   message: 'Check that your phone has free storage, then try again.',
 };
 
+export const DELETE_FAILED_NOTICE: NoticeProps = {
+  ...SAVE_FAILED_NOTICE,
+  title: 'That wasn’t deleted',
+};
+
 function Toast({ title, message, tone = 'info', icon }: NoticeProps): ReactNode {
   const insets = useSafeAreaInsets();
   useAnnouncement(title);

@@ -1,15 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
-/** Calls `callback` on mount and each time the app returns to the foreground. */
+import { addForegroundListener } from '../app-state';
+
+/** Calls the memoized `callback` on mount, when it changes, and on each return to the foreground. */
 export function useForegroundEffect(callback: () => void): void {
-  const handleForeground = useEffectEvent(callback);
-
   useEffect(() => {
-    handleForeground();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') handleForeground();
-    });
-    return () => subscription.remove();
-  }, []);
+    callback();
+    return addForegroundListener(callback);
+  }, [callback]);
 }

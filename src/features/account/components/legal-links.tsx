@@ -1,5 +1,5 @@
 import { useServices } from '@core/services';
-import { FieldError, Pressable, Text } from '@shared/components';
+import { InlineAlert, Pressable, Text } from '@shared/components';
 import { useOpenLink } from '@shared/hooks';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -29,7 +29,7 @@ export function LegalLinks(): ReactNode {
           </Pressable>
         ))}
       </View>
-      <FieldError message={errorMessage} />
+      <InlineAlert message={errorMessage} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useAppNavigation } from '@core/routes';
-import { usePremiumGate } from '@features/subscription';
-import { Button, Icon, Sheet, Text } from '@shared/components';
+import { LockableButton, usePremiumGate } from '@features/subscription';
+import { Icon, Sheet, Text } from '@shared/components';
 import { joinMetadata } from '@shared/format';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
@@ -44,10 +44,10 @@ export function CampSessionSheet({ session, onDismissed }: CampSessionSheetProps
       <UnlockHint order={order} />
     ) : (
       // PremiumButton would open the Paywall while the native sheet is still presented.
-      <Button
+      <LockableButton
         label={status === 'completed' ? 'Repeat session' : 'Start session'}
-        icon={isPremium ? Play : Lock}
-        accessibilityHint={isPremium ? undefined : 'Needs Premium'}
+        icon={Play}
+        isLocked={!isPremium}
         onPress={() => setCloseReason('start')}
       />
     );

@@ -46,3 +46,10 @@ export function getCampProgress(
     roundsFinished: sumBy(sessions, 'roundsFinished'),
   };
 }
+
+export function findLockedSession(
+  { sessions }: CampProgress,
+  workoutId: string,
+): CampSessionProgress | undefined {
+  return sessions.find(({ id, status }) => id === workoutId && status === 'locked');
+}

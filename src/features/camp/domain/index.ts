@@ -1,4 +1,9 @@
-export { type CampProgress, type CampSessionProgress, getCampProgress } from './camp-progress';
+export {
+  type CampProgress,
+  type CampSessionProgress,
+  findLockedSession,
+  getCampProgress,
+} from './camp-progress';
 export {
   CAMP_PHASE_LABELS,
   CAMP_PHASES,

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { createTestServices } from '@tests/create-test-services';
 import { buildCombination } from '@tests/factories';
 import { enterText, flushUpdates, pressControl } from '@tests/render-app';
+import times from 'lodash/times';
 import type { ComponentProps } from 'react';
 
 import { AppProviders } from '../../../startup/app-providers';
@@ -23,7 +24,6 @@ async function renderPicker(props: Partial<ComponentProps<typeof CombinationPick
         title="Round 1"
         workoutDiscipline="muay_thai"
         addedIds={[]}
-        maxCount={20}
         onAdd={onAdd}
         onClose={jest.fn()}
         {...props}
@@ -59,11 +59,11 @@ it('disables a combination that the round already holds', async () => {
 });
 
 it('refuses a selection over the limit and names the limit', async () => {
-  await renderPicker({ addedIds: ['other'], maxCount: 2 });
+  await renderPicker({ addedIds: times(19, (index) => `added-${index}`) });
 
   await pressControl(/Alpha/, 'checkbox');
   await pressControl(/Bravo/, 'checkbox');
 
-  expect(screen.getByText('A round holds up to 2 combinations')).toBeOnTheScreen();
+  expect(screen.getByText('A round holds up to 20 combinations')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: /Bravo/ })).not.toBeChecked();
 });

@@ -1,9 +1,9 @@
 import { type Discipline, DISCIPLINE_LABELS, DISCIPLINES } from '@core/training';
-import { Button, EmptyState, FieldError, QueryView, Sheet } from '@shared/components';
-import { formatCount, formatList } from '@shared/format';
+import { Button, EmptyState, InlineAlert, QueryView, Sheet } from '@shared/components';
+import { formatCount, formatDisciplineList } from '@shared/format';
 import { type ReactNode, useMemo } from 'react';
 
-import { isCompatible } from '../domain';
+import { isCompatible, MAX_COMBINATIONS_PER_ROUND, ROUND_LIMIT_MESSAGE } from '../domain';
 import { useCombinations } from '../hooks/use-combinations';
 import { useLimitedSelection } from '../hooks/use-limited-selection';
 import { CombinationPickerRow } from './combination-picker-row';
@@ -15,8 +15,6 @@ interface CombinationPickerSheetProps {
   workoutDiscipline: Discipline;
   /** The combinations that the round already holds. */
   addedIds: readonly string[];
-  /** The round's limit, which includes `addedIds`. */
-  maxCount: number;
   /** Receives the ids in the order of selection. `onClose` follows it. */
   onAdd: (combinationIds: string[]) => void;
   onClose: () => void;
@@ -28,13 +26,12 @@ export function CombinationPickerSheet({
   title,
   workoutDiscipline,
   addedIds,
-  maxCount,
   onAdd,
   onClose,
 }: CombinationPickerSheetProps): ReactNode {
   const { data: allCombinations, isError, refetch } = useCombinations();
   const { selectedIds, isLimitExceeded, toggleId, clearSelection } = useLimitedSelection(
-    maxCount - addedIds.length,
+    MAX_COMBINATIONS_PER_ROUND - addedIds.length,
   );
   const disciplines = DISCIPLINES.filter((discipline) =>
     isCompatible(discipline, workoutDiscipline),
@@ -52,7 +49,7 @@ export function CombinationPickerSheet({
 
   const footer = (
     <>
-      {isLimitExceeded && <FieldError message={`A round holds up to ${maxCount} combinations`} />}
+      {isLimitExceeded && <InlineAlert message={ROUND_LIMIT_MESSAGE} />}
       <Button
         label={
           selectedIds.length > 0
@@ -70,7 +67,7 @@ export function CombinationPickerSheet({
       isScrollable
       isOpen={isOpen}
       title={title}
-      subtitle={formatList(disciplines.map((discipline) => DISCIPLINE_LABELS[discipline]))}
+      subtitle={formatDisciplineList(disciplines)}
       footer={footer}
       onClose={onClose}
       onDismissed={clearSelection}

@@ -24,6 +24,7 @@ export {
   formatIncompatibilityWarning,
 } from './combination-usage';
 export { orderForLibrary } from './library-order';
+export { MAX_COMBINATIONS_PER_ROUND, ROUND_LIMIT_MESSAGE } from './round-limit';
 export {
   createSearchIndex,
   EMPTY_SEARCH_CRITERIA,

@@ -1,7 +1,7 @@
 import { QUERY_KEYS } from '@core/query';
 import { useServices } from '@core/services';
 import { usePremiumMutation } from '@features/subscription';
-import { SAVE_FAILED_NOTICE, useShowToast } from '@shared/components';
+import { DELETE_FAILED_NOTICE, SAVE_FAILED_NOTICE, useShowToast } from '@shared/components';
 import {
   type QueryClient,
   useMutation,
@@ -55,6 +55,6 @@ export function useDeleteCombination(
       showToast({ tone: 'success', title: 'Combination deleted' });
       return invalidateContent(queryClient);
     },
-    onError: () => showToast({ ...SAVE_FAILED_NOTICE, title: 'That wasn’t deleted' }),
+    onError: () => showToast(DELETE_FAILED_NOTICE),
   });
 }

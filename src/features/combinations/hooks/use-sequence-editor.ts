@@ -1,4 +1,5 @@
 import { getStrike, type StrikeCode } from '@features/strikes/domain';
+import { moveToIndex } from '@shared/move-to-index';
 import { selectionAsync } from 'expo-haptics';
 import without from 'lodash/without';
 import { useState } from 'react';
@@ -39,8 +40,7 @@ export function useSequenceEditor(): SequenceEditor {
   }
 
   function insertItem(item: SequenceItem, index: number): void {
-    const nextSequence = without(sequence, item);
-    nextSequence.splice(index, 0, item);
+    const nextSequence = moveToIndex(sequence, item, index);
     setSequence(nextSequence);
     setSelectedKey(item.key);
     AccessibilityInfo.announceForAccessibility(

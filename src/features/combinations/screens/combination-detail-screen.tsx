@@ -12,7 +12,7 @@ import { View } from 'react-native';
 
 import { CombinationLoader } from '../components/combination-loader';
 import { DeleteCombinationButton } from '../components/delete-combination-button';
-import { FinishStudyLink } from '../components/finish-badge';
+import { FinishStudyLink } from '../components/finish-study-link';
 import { TechniqueList } from '../components/technique-list';
 import type { Combination } from '../domain';
 

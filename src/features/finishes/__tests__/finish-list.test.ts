@@ -1,15 +1,17 @@
+import { getLocalDate } from '@features/history/domain';
+
 import { FINISHES, listFinishes } from '../domain';
 
 function getDailyFinishId(date: Date) {
-  return listFinishes(null, date.getTime())[0]!.id;
+  return listFinishes(null, getLocalDate(date))[0]!.id;
 }
 
 it('lists every finish once without a filter', () => {
-  expect(new Set(listFinishes(null, 0))).toEqual(new Set(FINISHES));
+  expect(new Set(listFinishes(null, '2027-01-09'))).toEqual(new Set(FINISHES));
 });
 
 it('orders the finishes after the daily one from the most recent fight', () => {
-  const years = listFinishes('boxing', new Date(2027, 0, 9).getTime())
+  const years = listFinishes('boxing', '2027-01-09')
     .slice(1)
     .map(({ year }) => year);
 

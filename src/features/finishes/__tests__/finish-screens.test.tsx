@@ -1,3 +1,4 @@
+import { getLocalDate } from '@features/history/domain';
 import { screen, within } from '@testing-library/react-native';
 import { createTestServices } from '@tests/create-test-services';
 import { buildWorkout } from '@tests/factories';
@@ -22,7 +23,7 @@ describe('the Finishes tab', () => {
     await pressControl('Kickboxing', 'radio');
 
     const cards = screen.getAllByRole('button', { name: / vs / });
-    expect(cards).toHaveLength(listFinishes('kickboxing', 0).length);
+    expect(cards).toHaveLength(listFinishes('kickboxing', '2027-01-09').length);
     for (const card of cards) expect(card).toHaveTextContent(/Kickboxing · \d{4}/);
   });
 
@@ -35,7 +36,7 @@ describe('the Finishes tab', () => {
   });
 
   it('counts the workouts that include a finish', async () => {
-    const finish = listFinishes(null, Date.now())[1]!;
+    const finish = listFinishes(null, getLocalDate(Date.now()))[1]!;
     const services = await createServicesWithWorkouts([buildWorkout([[finish.adaptation.id]])]);
 
     await renderRoute(services, 'Tabs', { screen: 'Finishes' });

@@ -1,4 +1,4 @@
-import { FieldError, Icon, ListRow, RowGroup, Section, Text } from '@shared/components';
+import { Icon, InlineAlert, ListRow, RowGroup, Section, Text } from '@shared/components';
 import { joinMetadata } from '@shared/format';
 import { useOpenLink } from '@shared/hooks';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -28,7 +28,7 @@ export function FightDetails({ finish }: { finish: Finish }): ReactNode {
           onPress={() => openLink(source.url)}
         />
       </RowGroup>
-      <FieldError message={errorMessage} />
+      <InlineAlert message={errorMessage} />
       <Text variant="secondary">
         The observed sequence comes from published reports, not from footage. The adaptation and
         notes are Roundcall’s own. No fighter, promoter or coach has endorsed or reviewed them.

@@ -1,8 +1,7 @@
 import { useAppNavigation } from '@core/routes';
-import { useServices } from '@core/services';
 import type { Discipline } from '@core/training';
+import { useToday } from '@features/history';
 import { DisciplineFilter, TabScreen, Text } from '@shared/components';
-import { useForegroundEffect } from '@shared/hooks';
 import { type ReactNode, useState } from 'react';
 import { FlatList } from 'react-native';
 
@@ -12,11 +11,8 @@ import { FINISH_DISCIPLINES, listFinishes } from '../domain';
 
 export function FinishesScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const { clock } = useServices();
   const [discipline, setDiscipline] = useState<Discipline | null>(null);
-  const [epochMs, setEpochMs] = useState(clock.getEpochMs);
-  useForegroundEffect(() => setEpochMs(clock.getEpochMs()));
-  const finishes = listFinishes(discipline, epochMs);
+  const finishes = listFinishes(discipline, useToday());
 
   return (
     <TabScreen

@@ -1,7 +1,8 @@
+import type { WorkoutOptions } from '@core/training';
 import { DISCIPLINES, type Focus, FOCUSES, LEVELS, PACES } from '@core/training';
 import { BUNDLED_COMBINATIONS } from '@features/combinations/domain';
-import { countCalledCombinations } from '@features/playback/domain';
-import { DEFAULT_SETTINGS, type GeneratorOptions } from '@features/settings/domain';
+import { createUncalledCounter } from '@features/playback/domain';
+import { DEFAULT_SETTINGS } from '@features/settings/domain';
 import { getCombinationsByRound, workoutDraftSchema } from '@features/workouts/domain';
 import { buildCombination } from '@tests/factories';
 import { defaultVoicePack } from '@tests/timeline-factories';
@@ -21,9 +22,9 @@ jest.mock('lodash/shuffle', () => {
   return jest.requireActual<LoDashStatic>('lodash').runInContext({ Math: seededMath }).shuffle;
 });
 
-const CALLOUT_OPTIONS = { voicePack: defaultVoicePack, calloutStyle: 'names' } as const;
+const countUncalled = createUncalledCounter(defaultVoicePack, 'names');
 
-const optionsArbitrary = fc.record<GeneratorOptions>({
+const optionsArbitrary = fc.record<WorkoutOptions>({
   discipline: fc.constantFrom(...DISCIPLINES),
   level: fc.constantFrom(...LEVELS),
   focus: fc.constantFrom(...FOCUSES),
@@ -35,25 +36,25 @@ const optionsArbitrary = fc.record<GeneratorOptions>({
 });
 
 function createContext(
-  overrides: Partial<GeneratorOptions> = {},
+  overrides: Partial<WorkoutOptions> = {},
   library = BUNDLED_COMBINATIONS,
 ): DrawContext {
   const options = { ...DEFAULT_SETTINGS.generatorOptions, ...overrides };
   return {
     options,
     candidates: listCandidates(library, options),
-    countCalledCombinations: (round) => countCalledCombinations({ ...round, ...CALLOUT_OPTIONS }),
+    countUncalled,
   };
 }
 
-function generateRounds(overrides: Partial<GeneratorOptions>, library = BUNDLED_COMBINATIONS) {
+function generateRounds(overrides: Partial<WorkoutOptions>, library = BUNDLED_COMBINATIONS) {
   return getCombinationsByRound(
     generateWorkout(createContext(overrides, library)).roundPlans,
     library,
   );
 }
 
-function assertForAllOptions(predicate: (options: GeneratorOptions) => void) {
+function assertForAllOptions(predicate: (options: WorkoutOptions) => void) {
   fc.assert(fc.property(optionsArbitrary, predicate));
 }
 
@@ -85,11 +86,7 @@ describe('for any options', () => {
   it('draws no more than a round can call', () => {
     assertForAllOptions((options) => {
       for (const round of generateRounds(options)) {
-        const combinations = round.map(({ strikes }) => strikes);
-
-        expect(countCalledCombinations({ ...options, combinations, ...CALLOUT_OPTIONS })).toBe(
-          round.length,
-        );
+        expect(countUncalled(round, options)).toBe(0);
       }
     });
   });

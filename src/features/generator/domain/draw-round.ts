@@ -1,7 +1,6 @@
-import type { Focus } from '@core/training';
+import type { Focus, WorkoutOptions } from '@core/training';
 import type { Combination } from '@features/combinations/domain';
-import type { RoundOptions } from '@features/playback/domain';
-import type { GeneratorOptions } from '@features/settings/domain';
+import type { UncalledCounter } from '@features/playback/domain';
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import shuffle from 'lodash/shuffle';
@@ -14,10 +13,10 @@ const BASE_DRAW_COUNT = 2;
 const WORK_SEC_PER_EXTRA_DRAW = 45;
 
 export interface DrawContext {
-  options: GeneratorOptions;
+  options: WorkoutOptions;
   /** Ordered by strike count. */
   candidates: readonly Combination[];
-  countCalledCombinations: (round: Omit<RoundOptions, 'voicePack' | 'calloutStyle'>) => number;
+  countUncalled: UncalledCounter;
 }
 
 /** A weighted draw without replacement: each combination is shuffled in once per unit of weight. */
@@ -59,20 +58,13 @@ function getDrawCountsByLength(
 
 /** Returns distinct combination ids, shortest first, and no more than the round can call. */
 export function drawRound(context: DrawContext, roundIndex: number): string[] {
-  const { focus, workSec, pace, tempo } = context.options;
-  const candidatesByLength = groupBy(context.candidates, ({ strikes }) => strikes.length);
+  const { options, candidates, countUncalled } = context;
+  const candidatesByLength = groupBy(candidates, ({ strikes }) => strikes.length);
   const drawnCombinations = Object.entries(getDrawCountsByLength(context, roundIndex)).flatMap(
-    ([length, count]) => drawWeightedSample(candidatesByLength[length] ?? [], count, focus),
+    ([length, count]) => drawWeightedSample(candidatesByLength[length] ?? [], count, options.focus),
   );
 
-  const getCalledCount = (): number =>
-    context.countCalledCombinations({
-      combinations: drawnCombinations.map(({ strikes }) => strikes),
-      workSec,
-      pace,
-      tempo,
-    });
-  while (getCalledCount() < drawnCombinations.length) drawnCombinations.pop();
+  while (countUncalled(drawnCombinations, options) > 0) drawnCombinations.pop();
 
   return drawnCombinations.map(({ id }) => id);
 }

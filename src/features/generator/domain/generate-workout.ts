@@ -1,6 +1,6 @@
+import type { WorkoutOptions } from '@core/training';
 import { DISCIPLINE_LABELS, FOCUS_LABELS, isAtOrBelowLevel } from '@core/training';
 import type { Combination } from '@features/combinations/domain';
-import type { GeneratorOptions } from '@features/settings/domain';
 import type { WorkoutDraft } from '@features/workouts/domain';
 import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
@@ -14,7 +14,7 @@ const MAX_REDRAW_ATTEMPTS = 10;
 /** Returns the combinations of the exact discipline at or below the level, shortest first. */
 export function listCandidates(
   library: readonly Combination[],
-  { discipline, level }: Pick<GeneratorOptions, 'discipline' | 'level'>,
+  { discipline, level }: Pick<WorkoutOptions, 'discipline' | 'level'>,
 ): Combination[] {
   const candidates = library.filter(
     (combination) =>

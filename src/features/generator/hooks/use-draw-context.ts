@@ -1,14 +1,14 @@
+import type { WorkoutOptions } from '@core/training';
 import { useCombinations } from '@features/combinations';
-import { useCalledCombinationCounter } from '@features/playback';
-import type { GeneratorOptions } from '@features/settings/domain';
+import { useUncalledCounter } from '@features/playback';
 
 import { type DrawContext, listCandidates } from '../domain';
 
 /** Returns `undefined` until the library and the voice have loaded. */
-export function useDrawContext(options: GeneratorOptions): DrawContext | undefined {
+export function useDrawContext(options: WorkoutOptions): DrawContext | undefined {
   const { data: library } = useCombinations();
-  const countCalledCombinations = useCalledCombinationCounter();
-  if (!library || !countCalledCombinations) return undefined;
+  const countUncalled = useUncalledCounter();
+  if (!library || !countUncalled) return undefined;
 
-  return { options, candidates: listCandidates(library, options), countCalledCombinations };
+  return { options, candidates: listCandidates(library, options), countUncalled };
 }

@@ -1,11 +1,12 @@
 import type { ScreenProps } from '@core/routes';
+import type { WorkoutOptions } from '@core/training';
 import { useCombinations } from '@features/combinations';
+import { getTotalDurationSec } from '@features/playback/domain';
 import { useSettings, useUpdateSettings } from '@features/settings';
-import type { GeneratorOptions } from '@features/settings/domain';
 import { PremiumButton } from '@features/subscription';
 import { useActiveVoice } from '@features/voices';
 import { DisciplineField, TimingFields, TotalFooter, TrainingFields } from '@features/workouts';
-import { FieldError, QueryView, StackScreen } from '@shared/components';
+import { InlineAlert, QueryView, StackScreen } from '@shared/components';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
 
@@ -22,7 +23,7 @@ export function GeneratorScreen({ navigation }: ScreenProps<'Generator'>): React
   const { mutate: storeWorkout, isPending } = useStoreGeneratedWorkout();
   const hasNoCandidates = drawContext?.candidates.length === 0;
 
-  function updateOptions(changes: Partial<GeneratorOptions>): void {
+  function updateOptions(changes: Partial<WorkoutOptions>): void {
     updateSettings({ generatorOptions: { ...options, ...changes } });
   }
 
@@ -35,8 +36,8 @@ export function GeneratorScreen({ navigation }: ScreenProps<'Generator'>): React
 
   const footer = (
     <>
-      {hasNoCandidates && <FieldError message="Not enough combinations for this filter" />}
-      <TotalFooter timing={options}>
+      {hasNoCandidates && <InlineAlert message="Not enough combinations for this filter" />}
+      <TotalFooter totalSec={getTotalDurationSec(options)}>
         <PremiumButton
           label="Generate"
           icon={Shuffle}

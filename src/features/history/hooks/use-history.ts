@@ -6,6 +6,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -19,8 +20,6 @@ import {
   listTrainedDates,
   listWeeklyTotals,
 } from '../history-repository';
-
-const LATEST_RECORD_KEY = 'latestRecord';
 
 function useHistoryQuery<Data>(
   key: unknown[],
@@ -49,19 +48,25 @@ export function useSessionRecord(sessionId: string): UseQueryResult<StoredSessio
   );
 }
 
+function createLatestRecordQuery(
+  executor: SqlExecutor,
+): UseQueryOptions<StoredSessionRecord | null> {
+  return {
+    queryKey: [...QUERY_KEYS.history, 'latestRecord'],
+    queryFn: () => findLatestSessionRecord(executor),
+  };
+}
+
 /** Runs at startup, so that the first frame of the Train tab can choose its hero. */
 export function preloadLatestSessionRecord(
   queryClient: QueryClient,
   executor: SqlExecutor,
 ): Promise<void> {
-  return queryClient.prefetchQuery({
-    queryKey: [...QUERY_KEYS.history, LATEST_RECORD_KEY],
-    queryFn: () => findLatestSessionRecord(executor),
-  });
+  return queryClient.prefetchQuery(createLatestRecordQuery(executor));
 }
 
 export function useLatestSessionRecord(): UseQueryResult<StoredSessionRecord | null> {
-  return useHistoryQuery([LATEST_RECORD_KEY], findLatestSessionRecord);
+  return useQuery(createLatestRecordQuery(useServices().database));
 }
 
 export function useWeeklyTotals(): UseQueryResult<WeeklyTotals[]> {

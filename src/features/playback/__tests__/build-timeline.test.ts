@@ -5,9 +5,10 @@ import {
   SIGNAL_CLIP_IDS,
 } from '@features/voices/domain';
 import { buildTestTimeline, defaultVoicePack, GET_READY_MS } from '@tests/timeline-factories';
+import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 
-import { countCalledCombinations, type Timeline } from '../domain';
+import { createUncalledCounter, type Timeline } from '../domain';
 import { scheduleClapper } from '../domain/schedule-clapper';
 
 const EIGHT_KICKS = Array<string>(8).fill('low_kick');
@@ -85,19 +86,13 @@ describe('callouts', () => {
   });
 
   it.each([
-    [30, 2],
-    [300, 4],
-  ])('counts the combinations that a %d s round calls', (workSec, expectedCount) => {
-    const calledCount = countCalledCombinations({
-      combinations: Array<string[]>(4).fill(EIGHT_KICKS),
-      voicePack: defaultVoicePack,
-      calloutStyle: 'names',
-      pace: 'medium',
-      tempo: 1,
-      workSec,
-    });
+    [30, 3],
+    [300, 0],
+  ])('counts the combinations that a %d s round cannot call', (workSec, expectedCount) => {
+    const countUncalled = createUncalledCounter(defaultVoicePack, 'names');
+    const combinations = times(5, () => ({ strikes: EIGHT_KICKS }));
 
-    expect(calledCount).toBe(expectedCount);
+    expect(countUncalled(combinations, { workSec, pace: 'medium', tempo: 1 })).toBe(expectedCount);
   });
 });
 

@@ -2,7 +2,7 @@ export { buildPreviewTimeline } from './build-preview-timeline';
 export { buildTimeline, type TimelineOptions } from './build-timeline';
 export { isAudioError, type PauseReason, type PlaybackState } from './playback-state';
 export { getTrackByteCount, renderTrack } from './render-track';
-export { countCalledCombinations, getCalledNumber, type RoundOptions } from './schedule-callouts';
+export { getCalledNumber } from './schedule-callouts';
 export {
   type Callout,
   findActiveStrikeIndex,
@@ -11,3 +11,4 @@ export {
   type Timeline,
 } from './timeline';
 export { COUNTDOWN_MS, getCalloutIntervalMs, getTotalDurationSec } from './timing';
+export { createUncalledCounter, type UncalledCounter } from './uncalled-counter';

@@ -79,14 +79,3 @@ export function* scheduleCallouts(
     }
   }
 }
-
-/** Returns how many of a round's combinations are called at least once. */
-export function countCalledCombinations(options: RoundOptions): number {
-  const calledIndexes = new Set<number>();
-  for (const { combinationIndex } of scheduleCallouts(options)) {
-    // A combination that does not fit in the first cycle cannot fit in a later one.
-    if (calledIndexes.has(combinationIndex)) break;
-    calledIndexes.add(combinationIndex);
-  }
-  return calledIndexes.size;
-}

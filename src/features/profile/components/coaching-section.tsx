@@ -1,9 +1,8 @@
 import { useSettings, useUpdateSettings } from '@features/settings';
-import { VoiceRow } from '@features/voices';
-import { RowGroup, Section, SwitchRow } from '@shared/components';
+import { EncouragementRow, VoiceRow } from '@features/voices';
+import { RowGroup, Section } from '@shared/components';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Hash from 'lucide-react-native/icons/hash';
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 
 import { ChoiceRow } from './choice-row';
@@ -25,10 +24,7 @@ export function CoachingSection(): ReactNode {
     <Section label="Coaching">
       <RowGroup>
         <VoiceRow />
-        <SwitchRow
-          icon={Megaphone}
-          title="Encouragement"
-          subtitle="Short tips between calls"
+        <EncouragementRow
           value={settings.encouragement}
           onChange={(encouragement) => updateSettings({ encouragement })}
         />

@@ -2,9 +2,9 @@ import { useServices } from '@core/services';
 import { useSettings, useUpdateSettings } from '@features/settings';
 import type { ReminderSettings } from '@features/settings/domain';
 import { useShowToast } from '@shared/components';
+import { useForegroundEffect } from '@shared/hooks';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback } from 'react';
 
 import { buildReminders } from '../domain';
 
@@ -37,13 +37,7 @@ export function ReminderSync(): null {
       }),
   });
 
-  useEffect(() => {
-    syncReminders(reminders);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') syncReminders(reminders);
-    });
-    return () => subscription.remove();
-  }, [reminders, syncReminders]);
+  useForegroundEffect(useCallback(() => syncReminders(reminders), [reminders, syncReminders]));
 
   return null;
 }

@@ -1,4 +1,5 @@
 import { Card, Section, Wheel } from '@shared/components';
+import { padTwoDigits } from '@shared/format';
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,7 +9,7 @@ import { formatHour, type TimeOfDay } from '../domain';
 const HOUR_OPTIONS = range(24).map((hour) => ({ value: hour, label: formatHour(hour) }));
 const MINUTE_OPTIONS = range(0, 60, 5).map((minute) => ({
   value: minute,
-  label: `:${String(minute).padStart(2, '0')}`,
+  label: `:${padTwoDigits(minute)}`,
 }));
 
 interface TimePickerProps {

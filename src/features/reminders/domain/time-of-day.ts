@@ -1,4 +1,5 @@
 import type { ReminderSettings } from '@features/settings/domain';
+import { padTwoDigits } from '@shared/format';
 
 export interface TimeOfDay {
   hour: number;
@@ -10,7 +11,7 @@ export function parseTime(time: ReminderSettings['time']): TimeOfDay {
 }
 
 export function serializeTime({ hour, minute }: TimeOfDay): ReminderSettings['time'] {
-  return [hour, minute].map((value) => String(value).padStart(2, '0')).join(':');
+  return `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
 }
 
 /** Formats in the device locale's 12-hour or 24-hour style. */

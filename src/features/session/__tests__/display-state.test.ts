@@ -1,6 +1,7 @@
 import { buildTestTimeline, GET_READY_MS } from '@tests/timeline-factories';
 
-import { getSessionDisplayState, listCalledLabels } from '../domain/display-state';
+import { listCalledLabels } from '../domain/called-labels';
+import { getSessionDisplayState } from '../domain/display-state';
 
 const timeline = buildTestTimeline({
   combinations: [

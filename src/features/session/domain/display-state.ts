@@ -2,12 +2,9 @@ import {
   type Callout,
   COUNTDOWN_MS,
   findActiveStrikeIndex,
-  getCalledNumber,
   type Phase,
   type Timeline,
 } from '@features/playback/domain';
-import type { CalloutStyle } from '@features/settings/domain';
-import { getStrike, type StrikeCode } from '@features/strikes/domain';
 import findLast from 'lodash/findLast';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
@@ -52,14 +49,4 @@ export function getSessionDisplayState(timeline: Timeline, elapsedMs: number): S
     activeStrikeIndex: callout ? findActiveStrikeIndex(callout, elapsedMs) : null,
     doneStrikeCount: callout?.slots.filter((slot) => slot.endMs <= elapsedMs).length ?? 0,
   };
-}
-
-/** Returns each strike as the voice calls it: by name, or by number if it has one. */
-export function listCalledLabels(
-  strikeCodes: readonly StrikeCode[],
-  calloutStyle: CalloutStyle,
-): string[] {
-  return strikeCodes
-    .map(getStrike)
-    .map((strike) => String(getCalledNumber(strike, calloutStyle) ?? strike.label));
 }

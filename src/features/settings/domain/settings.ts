@@ -1,4 +1,4 @@
-import type { Discipline, Focus, Level, Pace } from '@core/training';
+import type { Discipline, WorkoutOptions } from '@core/training';
 
 export type Stance = 'orthodox' | 'southpaw';
 export type CalloutStyle = 'names' | 'numbers';
@@ -15,17 +15,6 @@ export interface ReminderSettings {
   time: string;
 }
 
-export interface GeneratorOptions {
-  discipline: Discipline;
-  level: Level;
-  focus: Focus;
-  pace: Pace;
-  rounds: number;
-  workSec: number;
-  restSec: number;
-  tempo: number;
-}
-
 export interface Settings {
   voiceId: string;
   encouragement: boolean;
@@ -37,7 +26,7 @@ export interface Settings {
   /** The Train tab's filter. `null` selects all disciplines. */
   trainDiscipline: Discipline | null;
   campDiscipline: Discipline;
-  generatorOptions: GeneratorOptions;
+  generatorOptions: WorkoutOptions;
 }
 
 export const DEFAULT_SETTINGS: Settings = {

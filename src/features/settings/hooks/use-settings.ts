@@ -7,21 +7,24 @@ import {
   useMutation,
   useQueryClient,
   useSuspenseQuery,
+  type UseSuspenseQueryOptions,
 } from '@tanstack/react-query';
 
 import type { Settings } from '../domain';
 import { getSettings, saveSettings } from '../settings-repository';
 
-const SETTINGS_QUERY = { queryKey: QUERY_KEYS.settings, gcTime: Infinity };
+function createSettingsQuery(database: Database): UseSuspenseQueryOptions<Settings> {
+  return { queryKey: QUERY_KEYS.settings, queryFn: () => getSettings(database), gcTime: Infinity };
+}
 
 /** Runs at startup, so that `useSettings` never suspends. */
 export async function preloadSettings(queryClient: QueryClient, database: Database): Promise<void> {
-  await queryClient.fetchQuery({ ...SETTINGS_QUERY, queryFn: () => getSettings(database) });
+  await queryClient.fetchQuery(createSettingsQuery(database));
 }
 
 export function useSettings(): Settings {
   const { database } = useServices();
-  return useSuspenseQuery({ ...SETTINGS_QUERY, queryFn: () => getSettings(database) }).data;
+  return useSuspenseQuery(createSettingsQuery(database)).data;
 }
 
 /** Applies changes optimistically. A failed write reverts them and shows a toast. */

@@ -1,8 +1,6 @@
 import { formatBillingInterval, type Plan } from '@core/billing';
-import { Card, Icon, PressableCard, Text } from '@shared/components';
+import { Card, PressableCard, RadioMark, Text } from '@shared/components';
 import range from 'lodash/range';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -55,11 +53,7 @@ export function PlanPicker({
             className={`${PLAN_CARD_CLASS} ${isSelected ? 'border-accent' : ''}`}
             onPress={() => onSelect(plan.id)}
           >
-            <Icon
-              icon={isSelected ? CircleCheck : Circle}
-              color={isSelected ? 'accent' : 'textSecondary'}
-              size={24}
-            />
+            <RadioMark isSelected={isSelected} />
             <View className="flex-1">
               <Text variant="heading">{getPlanName(plan.period)}</Text>
               <Text variant="secondary">{getPlanCaption(plan)}</Text>

@@ -1,7 +1,6 @@
 import { useAppNavigation } from '@core/routes';
 import { Badge, Button, Card, Text } from '@shared/components';
 import { Figure } from '@shared/figure';
-import { format } from 'date-fns/format';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -21,9 +20,13 @@ function describeStatus(status: PremiumStatus): string {
   if (status.source === 'account') {
     return 'From your account. Manage it in the store where you subscribed.';
   }
-  return status.expiresAt === null
-    ? 'Billed through your store.'
-    : `Current period ends ${format(status.expiresAt, 'MMM d, yyyy')}.`;
+  if (status.expiresAt === null) return 'Billed through your store.';
+  const endDate = new Date(status.expiresAt).toLocaleDateString(undefined, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+  return `Current period ends ${endDate}.`;
 }
 
 export function PremiumStatusCard(): ReactNode {

@@ -1,28 +1,40 @@
 import { QUERY_KEYS } from '@core/query';
 import { useServices } from '@core/services';
-import { type QueryClient, useSuspenseQuery } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useSuspenseQuery,
+  type UseSuspenseQueryOptions,
+} from '@tanstack/react-query';
 
 import type { PremiumStatus } from '../domain/premium-status';
 import { type GateServices, readPremiumStatus } from '../premium-gate';
 
-const STATUS_QUERY = { queryKey: [...QUERY_KEYS.subscription, 'status'], gcTime: Infinity };
+const STATUS_QUERY_KEY = [...QUERY_KEYS.subscription, 'status'];
+
+function createStatusQuery(services: GateServices): UseSuspenseQueryOptions<PremiumStatus> {
+  return {
+    queryKey: STATUS_QUERY_KEY,
+    queryFn: () => readPremiumStatus(services),
+    gcTime: Infinity,
+  };
+}
 
 /** Runs at startup, so that a subscriber's first frame has no locks. */
 export async function preloadPremiumStatus(
   queryClient: QueryClient,
   services: GateServices,
 ): Promise<void> {
-  await queryClient.fetchQuery({ ...STATUS_QUERY, queryFn: () => readPremiumStatus(services) });
+  await queryClient.fetchQuery(createStatusQuery(services));
 }
 
 /** Call after a cached entitlement changes, or when time may have invalidated one. */
 export function invalidatePremiumStatus(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: STATUS_QUERY.queryKey });
+  return queryClient.invalidateQueries({ queryKey: STATUS_QUERY_KEY });
 }
 
 export function usePremiumStatus(): PremiumStatus {
   const services = useServices();
-  return useSuspenseQuery({ ...STATUS_QUERY, queryFn: () => readPremiumStatus(services) }).data;
+  return useSuspenseQuery(createStatusQuery(services)).data;
 }
 
 export function useIsPremium(): boolean {

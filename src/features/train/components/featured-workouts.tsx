@@ -1,5 +1,6 @@
 import { useCampProgress } from '@features/camp';
 import { useLatestSessionRecord, WeekStrip } from '@features/history';
+import { useWorkoutAccess } from '@features/session';
 import { useSettings, useUpdateSettings } from '@features/settings';
 import { useWorkout } from '@features/workouts';
 import type { Workout } from '@features/workouts/domain';
@@ -7,7 +8,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { selectHero } from '../domain/select-hero';
-import { useWorkoutAccess } from '../hooks/use-workout-access';
 import { HeroCard } from './hero-card';
 import { ShortcutTiles } from './shortcut-tiles';
 import { StarterCard } from './starter-card';

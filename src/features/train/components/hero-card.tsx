@@ -1,7 +1,7 @@
 import { DisciplineFigure } from '@features/strikes';
+import { LockableButton } from '@features/subscription';
 import { formatWorkoutLength, type Workout } from '@features/workouts/domain';
-import { Button, Text } from '@shared/components';
-import Lock from 'lucide-react-native/icons/lock';
+import { Text } from '@shared/components';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -53,10 +53,11 @@ export function HeroCard({ eyebrow, workout, isLocked, onStart }: HeroCardProps)
           {formatWorkoutLength(workout)}
         </Text>
       </View>
-      <Button
+      <LockableButton
         label="Start"
         aria-label={`Start ${workout.name}`}
-        icon={isLocked ? Lock : Play}
+        icon={Play}
+        isLocked={isLocked}
         variant="onAccent"
         className="min-h-12 self-start px-6"
         onPress={onStart}

@@ -1,3 +1,4 @@
+import { useWorkoutAccess } from '@features/session';
 import { useSettings } from '@features/settings';
 import { PremiumLock } from '@features/subscription';
 import { WorkoutCard } from '@features/workouts';
@@ -5,8 +6,6 @@ import type { Workout } from '@features/workouts/domain';
 import { Badge } from '@shared/components';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-
-import { useWorkoutAccess } from '../hooks/use-workout-access';
 
 export function StarterCard({ starter }: { starter: Workout }): ReactNode {
   const { starterUsed } = useSettings();

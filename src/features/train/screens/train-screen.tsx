@@ -1,4 +1,5 @@
 import { LEVEL_LABELS, LEVELS } from '@core/training';
+import { useWorkoutAccess } from '@features/session';
 import { useSettings, useUpdateSettings } from '@features/settings';
 import { PremiumLock } from '@features/subscription';
 import { useWorkouts, WorkoutCard } from '@features/workouts';
@@ -8,7 +9,6 @@ import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { FeaturedWorkouts } from '../components/featured-workouts';
-import { useWorkoutAccess } from '../hooks/use-workout-access';
 
 const INITIAL_ROW_COUNT = 3;
 

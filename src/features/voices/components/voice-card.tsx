@@ -1,6 +1,4 @@
-import { Badge, Card, FieldError, Icon, Pressable, Text } from '@shared/components';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Badge, Card, InlineAlert, Pressable, RadioMark, Text } from '@shared/components';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -55,11 +53,7 @@ export function VoiceCard({
           </View>
           <Text variant="secondary">{voice.description}</Text>
         </View>
-        <Icon
-          icon={isActive ? CircleCheck : Circle}
-          size={24}
-          color={isActive ? 'accent' : 'textSecondary'}
-        />
+        <RadioMark isSelected={isActive} />
       </Pressable>
       <SamplePlayer voiceName={voice.name} state={sampleState} onToggle={onToggleSample} />
       {task ? (
@@ -68,7 +62,7 @@ export function VoiceCard({
         <VoiceStorageRow voice={voice} onDownload={startDownload} />
       )}
       {failure && (
-        <FieldError
+        <InlineAlert
           message={`${FAILURE_MESSAGES[failure]} Until then, ${activeVoice.name} calls your rounds.`}
         />
       )}

@@ -2,8 +2,8 @@ import { useServices } from '@core/services';
 import { useSettings } from '@features/settings';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getVoiceQueryOptions, type LoadedVoice } from '../voice-queries';
+import { createVoiceQuery, type LoadedVoice } from '../voice-queries';
 
 export function useActiveVoice(): UseQueryResult<LoadedVoice> {
-  return useQuery(getVoiceQueryOptions(useServices(), useSettings().voiceId));
+  return useQuery(createVoiceQuery(useServices(), useSettings().voiceId));
 }

@@ -44,7 +44,9 @@ it('disables a full round, and names the limit', async () => {
   await openSheet([times(20, () => EXISTING_ID)]);
 
   expect(screen.getByRole('checkbox', { name: 'Round 1, full' })).toBeDisabled();
-  expect(screen.getByText('Round 1 is full. A round holds 20 combinations.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Round 1 is full. A round holds up to 20 combinations.'),
+  ).toBeOnTheScreen();
 });
 
 it('selects every round that can take the combination', async () => {

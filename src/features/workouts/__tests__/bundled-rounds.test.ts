@@ -1,7 +1,7 @@
 import { FOCUSES, LEVELS, PACES } from '@core/training';
 import { CAMP_WORKOUTS } from '@features/camp/domain';
 import { BUNDLED_COMBINATIONS } from '@features/combinations/domain';
-import { countCalledCombinations } from '@features/playback/domain';
+import { createUncalledCounter } from '@features/playback/domain';
 import { nameSchema } from '@shared/name-schema';
 import { defaultVoicePack } from '@tests/timeline-factories';
 import difference from 'lodash/difference';
@@ -113,15 +113,11 @@ describe('every bundled round', () => {
   });
 
   it.each(['names', 'numbers'] as const)('calls each combination, by %s', (calloutStyle) => {
-    const invalidRounds = listInvalidRounds(({ combinations, workout }) => {
-      const calledCount = countCalledCombinations({
-        ...workout,
-        combinations: combinations.map(({ strikes }) => strikes),
-        voicePack: defaultVoicePack,
-        calloutStyle,
-      });
-      return calledCount === combinations.length;
-    });
+    const countUncalled = createUncalledCounter(defaultVoicePack, calloutStyle);
+
+    const invalidRounds = listInvalidRounds(
+      ({ combinations, workout }) => countUncalled(combinations, workout) === 0,
+    );
 
     expect(invalidRounds).toEqual([]);
   });

@@ -2,7 +2,7 @@ import { FinishStudyLink } from '@features/combinations';
 import type { Combination } from '@features/combinations/domain';
 import { StrikeChips, StrikeSheet } from '@features/strikes';
 import type { StrikeCode } from '@features/strikes/domain';
-import { Card, FieldError, Text } from '@shared/components';
+import { Card, InlineAlert, Text } from '@shared/components';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -30,7 +30,7 @@ export function RoundCard({
       <RoundHeader roundIndex={roundIndex} theme={theme} combinationCount={combinations.length}>
         {accessory}
       </RoundHeader>
-      {combinations.length === 0 && <FieldError message="This round is empty" />}
+      {combinations.length === 0 && <InlineAlert message="This round is empty" />}
       {combinations.map(({ name, strikes, finishId }, combinationIndex) => (
         <View key={combinationIndex} className="border-t border-border pt-2">
           <View className="flex-row items-center gap-2">

@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 
 import type { Workout } from '../domain';
-import { WorkoutSummary } from './workout-card';
+import { WorkoutSummary } from './workout-summary';
 
 interface SavedWorkoutCardProps {
   workout: Workout;

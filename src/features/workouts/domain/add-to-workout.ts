@@ -1,10 +1,14 @@
-import { type Discipline, DISCIPLINE_LABELS, DISCIPLINES } from '@core/training';
-import { type Combination, isCompatible } from '@features/combinations/domain';
-import { formatList } from '@shared/format';
+import { type Discipline, DISCIPLINES } from '@core/training';
+import {
+  type Combination,
+  isCompatible,
+  MAX_COMBINATIONS_PER_ROUND,
+} from '@features/combinations/domain';
+import { formatDisciplineList, formatList } from '@shared/format';
 import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 
-import { MAX_COMBINATIONS_PER_ROUND, type RoundPlan, type Workout } from './workout';
+import { type RoundPlan, type Workout } from './workout';
 
 /** Whether a round can take a combination, already includes it, or has no room for it. */
 export type RoundStatus = 'available' | 'included' | 'full';
@@ -55,9 +59,7 @@ export function formatRoundList(roundIndexes: readonly number[]): string {
 
 /** Formats the workout disciplines that accept a combination: `Muay Thai and Kickboxing`. */
 export function formatCompatibleDisciplines(combinationDiscipline: Discipline): string {
-  return formatList(
-    DISCIPLINES.filter((discipline) => isCompatible(combinationDiscipline, discipline)).map(
-      (discipline) => DISCIPLINE_LABELS[discipline],
-    ),
+  return formatDisciplineList(
+    DISCIPLINES.filter((discipline) => isCompatible(combinationDiscipline, discipline)),
   );
 }

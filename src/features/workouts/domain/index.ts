@@ -19,7 +19,6 @@ export {
 export {
   formatWorkoutLength,
   getCombinationsByRound,
-  MAX_COMBINATIONS_PER_ROUND,
   needsEdits,
   type RoundPlan,
   type Workout,

@@ -1,19 +1,16 @@
 import { DISCIPLINES, FOCUSES, LEVELS, PACES } from '@core/training';
+import { MAX_COMBINATIONS_PER_ROUND, ROUND_LIMIT_MESSAGE } from '@features/combinations/domain';
 import { nameSchema } from '@shared/name-schema';
 import { z } from 'zod/v3';
 
 import { timingSchema } from './timing';
-import { MAX_COMBINATIONS_PER_ROUND } from './workout';
 
 const roundPlanSchema = z.object({
   theme: z.string().nullable(),
   combinationIds: z
     .array(z.string())
     .min(1, 'Every round needs at least one combination')
-    .max(
-      MAX_COMBINATIONS_PER_ROUND,
-      `A round holds up to ${MAX_COMBINATIONS_PER_ROUND} combinations`,
-    ),
+    .max(MAX_COMBINATIONS_PER_ROUND, ROUND_LIMIT_MESSAGE),
 });
 
 /** The fields of a workout that the editor holds, and the rules for saving them. */

@@ -1,31 +1,20 @@
-import type { Discipline, Focus, Level, Pace } from '@core/training';
+import type { WorkoutOptions } from '@core/training';
 import type { Combination } from '@features/combinations/domain';
 import { getTotalDurationSec } from '@features/playback/domain';
 import { formatCount, formatDuration, joinMetadata } from '@shared/format';
 import keyBy from 'lodash/keyBy';
-
-export const MAX_COMBINATIONS_PER_ROUND = 20;
 
 export interface RoundPlan {
   combinationIds: string[];
   theme: string | null;
 }
 
-export interface Workout {
+export interface Workout extends WorkoutOptions {
   id: string;
   name: string;
   /** A `generated` workout is unsaved: it can be started, and no list shows it. */
   kind: 'structured' | 'starter' | 'generated' | 'saved' | 'camp';
-  discipline: Discipline;
-  level: Level;
-  focus: Focus;
-  pace: Pace;
-  /** Equals `roundPlans.length`. */
-  rounds: number;
-  workSec: number;
-  restSec: number;
-  tempo: number;
-  /** Ordered by round index. */
+  /** One for each of `rounds`, ordered by round index. */
   roundPlans: RoundPlan[];
   premium: boolean;
   purpose: string | null;

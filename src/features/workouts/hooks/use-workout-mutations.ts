@@ -1,7 +1,7 @@
 import { QUERY_KEYS } from '@core/query';
 import { useServices } from '@core/services';
 import { usePremiumMutation } from '@features/subscription';
-import { SAVE_FAILED_NOTICE, useShowToast } from '@shared/components';
+import { DELETE_FAILED_NOTICE, SAVE_FAILED_NOTICE, useShowToast } from '@shared/components';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
@@ -43,6 +43,6 @@ export function useDeleteWorkout(): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: (workoutId: string) => deleteSavedWorkout(database, workoutId),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEYS.workouts }),
-    onError: () => showToast({ ...SAVE_FAILED_NOTICE, title: 'That wasn’t deleted' }),
+    onError: () => showToast(DELETE_FAILED_NOTICE),
   });
 }

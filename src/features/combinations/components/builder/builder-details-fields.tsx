@@ -1,5 +1,5 @@
-import { FOCUS_LABELS, FOCUSES, LEVEL_LABELS, LEVELS } from '@core/training';
-import { MultiPillGroup, NameField, PillGroup, Section, Text } from '@shared/components';
+import { FOCUS_LABELS, FOCUSES } from '@core/training';
+import { LevelField, MultiPillGroup, NameField, Section, Text } from '@shared/components';
 import type { ReactNode } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 
@@ -11,21 +11,11 @@ export function BuilderDetailsFields(): ReactNode {
   return (
     <>
       <NameField placeholder="What do you call it?" />
-      <Section label="Level">
-        <Controller
-          control={control}
-          name="level"
-          render={({ field }) => (
-            <PillGroup
-              label="Level"
-              options={LEVELS}
-              optionLabels={LEVEL_LABELS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Section>
+      <Controller
+        control={control}
+        name="level"
+        render={({ field }) => <LevelField value={field.value} onChange={field.onChange} />}
+      />
       <Section label="Focus">
         <Controller
           control={control}

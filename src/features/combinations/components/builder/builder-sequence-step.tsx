@@ -1,5 +1,5 @@
 import { useCombinationPreview } from '@features/playback';
-import { Button, FieldError, StackScreen, Text, UnsavedChangesGuard } from '@shared/components';
+import { Button, InlineAlert, StackScreen, Text, UnsavedChangesGuard } from '@shared/components';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
@@ -50,7 +50,7 @@ export function BuilderSequenceStep({ title, onContinue }: BuilderSequenceStepPr
       }
       footer={
         <>
-          {!isSequenceSticky && <FieldError message={editor.error} />}
+          {!isSequenceSticky && <InlineAlert message={editor.error} />}
           <View className="flex-row gap-2">
             <Button
               label={isPlaying ? 'Stop' : 'Preview'}

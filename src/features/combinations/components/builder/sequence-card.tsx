@@ -1,6 +1,6 @@
 import { StrikeChip } from '@features/strikes';
 import { getStrike } from '@features/strikes/domain';
-import { Card, FieldError, Text } from '@shared/components';
+import { Card, InlineAlert, Text } from '@shared/components';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
@@ -71,7 +71,7 @@ export function SequenceCard({ editor, highlightedItem, error }: SequenceCardPro
           {sequence.map(renderChip)}
         </Sortable.Flex>
       )}
-      {error ? <FieldError message={error} /> : <Text variant="secondary">{hint}</Text>}
+      {error ? <InlineAlert message={error} /> : <Text variant="secondary">{hint}</Text>}
     </Card>
   );
 }

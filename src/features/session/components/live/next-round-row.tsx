@@ -6,8 +6,8 @@ import { Text } from '@shared/components';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { listCalledLabels } from '../../domain/called-labels';
 import { wrapChips } from '../../domain/chip-layout';
-import { listCalledLabels } from '../../domain/display-state';
 import type { SessionCombination } from '../../domain/session-snapshot';
 
 /** The screen margins, and the card's padding and border. */

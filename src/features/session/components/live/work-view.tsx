@@ -5,8 +5,8 @@ import { joinMetadata } from '@shared/format';
 import { type ReactNode, useMemo } from 'react';
 import { type LayoutRectangle, View } from 'react-native';
 
+import { listCalledLabels } from '../../domain/called-labels';
 import { fitChips } from '../../domain/chip-layout';
-import { listCalledLabels } from '../../domain/display-state';
 import { useSessionState } from '../../hooks/use-session-state';
 import type { LiveSession } from '../../live-session-store';
 import { SessionChips } from './session-chips';

@@ -1,5 +1,5 @@
 import type { Combination } from '@features/combinations/domain';
-import { useCalledCombinationCounter } from '@features/playback';
+import { useUncalledCounter } from '@features/playback';
 import { RoundCard } from '@features/workouts';
 import type { Workout } from '@features/workouts/domain';
 import { Badge, Section, Text } from '@shared/components';
@@ -11,13 +11,11 @@ interface RoundListProps {
 }
 
 export function RoundList({ workout, combinationsByRound }: RoundListProps): ReactNode {
-  const countCalledCombinations = useCalledCombinationCounter();
+  const countUncalled = useUncalledCounter();
 
-  function renderOverflowBadge(roundCombinations: Combination[]): ReactNode {
-    const combinations = roundCombinations.map(({ strikes }) => strikes);
-    const calledCount = countCalledCombinations?.({ ...workout, combinations }) ?? Infinity;
-    if (calledCount >= combinations.length) return null;
-    return <Badge label={`${combinations.length - calledCount} won’t fit`} color="phaseReady" />;
+  function renderOverflowBadge(combinations: Combination[]): ReactNode {
+    const uncalledCount = countUncalled?.(combinations, workout) ?? 0;
+    return uncalledCount > 0 && <Badge label={`${uncalledCount} won’t fit`} color="phaseReady" />;
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useAppNavigation } from '@core/routes';
 import { DISCIPLINE_LABELS, LEVEL_LABELS } from '@core/training';
 import { useCampProgress } from '@features/camp';
+import { findLockedSession } from '@features/camp/domain';
 import type { Combination } from '@features/combinations/domain';
 import { useSettings } from '@features/settings';
 import { PremiumButton } from '@features/subscription';
@@ -37,9 +38,8 @@ export function SessionSetup({
   const [encouragement, setEncouragement] = useState(useSettings().encouragement);
   const [overrides, setOverrides] = useState<TimingOverrides>({});
   const workout = { ...storedWorkout, ...overrides };
-  const lockedCampSession = useCampProgress(workout.discipline).data?.sessions.find(
-    ({ id, status }) => id === workout.id && status === 'locked',
-  );
+  const campProgress = useCampProgress(workout.discipline).data;
+  const lockedCampSession = campProgress && findLockedSession(campProgress, workout.id);
 
   const editButton = EDITABLE_KINDS.includes(workout.kind) && (
     <PremiumButton

@@ -1,8 +1,7 @@
 import { useCombinationPreview } from '@features/playback';
 import type { StrikeCode } from '@features/strikes/domain';
-import { VoiceRow } from '@features/voices';
-import { IconCircle, ListRow, RowGroup, SwitchRow } from '@shared/components';
-import Megaphone from 'lucide-react-native/icons/megaphone';
+import { EncouragementRow, VoiceRow } from '@features/voices';
+import { IconCircle, ListRow, RowGroup } from '@shared/components';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -46,13 +45,7 @@ export function SoundSettings({
         onPress={togglePreview}
       />
       <VoiceRow />
-      <SwitchRow
-        icon={Megaphone}
-        title="Encouragement"
-        subtitle="Short tips between calls"
-        value={encouragement}
-        onChange={onChangeEncouragement}
-      />
+      <EncouragementRow value={encouragement} onChange={onChangeEncouragement} />
     </RowGroup>
   );
 }

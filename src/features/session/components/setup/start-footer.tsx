@@ -1,15 +1,13 @@
 import { getTotalDurationSec } from '@features/playback/domain';
 import { useSettings } from '@features/settings';
-import { usePremiumGate } from '@features/subscription';
-import { Button, Text } from '@shared/components';
-import { formatCount, formatDuration } from '@shared/format';
-import Lock from 'lucide-react-native/icons/lock';
+import { LockableButton } from '@features/subscription';
+import { TotalFooter } from '@features/workouts';
+import { formatCount } from '@shared/format';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { requiresPremium } from '../../domain/start-rules';
 import { type SessionRequest, useStartSession } from '../../hooks/use-start-session';
+import { useWorkoutAccess } from '../../hooks/use-workout-access';
 
 interface StartFooterProps {
   request: SessionRequest;
@@ -18,35 +16,23 @@ interface StartFooterProps {
 
 export function StartFooter({ request, isDisabled }: StartFooterProps): ReactNode {
   const { workout } = request;
-  const { getReadySec, starterUsed } = useSettings();
-  const { isPremium } = usePremiumGate();
+  const { getReadySec } = useSettings();
+  const { isLocked } = useWorkoutAccess();
   const { startSession, isStarting } = useStartSession(request);
-  const isLocked = requiresPremium(workout, starterUsed) && !isPremium;
-  const totalDuration = formatDuration(getTotalDurationSec(workout, getReadySec));
-  const roundCount = formatCount(workout.rounds, 'round');
 
   return (
-    <View className="flex-row items-center gap-4">
-      <View
-        accessible
-        role="group"
-        aria-label={`Total: ${totalDuration}, ${roundCount}`}
-        className="min-w-[72px]"
-      >
-        <Text variant="stat">{totalDuration}</Text>
-        <Text variant="secondary" maxFontSizeMultiplier={1.3}>
-          {roundCount}
-        </Text>
-      </View>
-      <Button
+    <TotalFooter
+      totalSec={getTotalDurationSec(workout, getReadySec)}
+      caption={formatCount(workout.rounds, 'round')}
+    >
+      <LockableButton
         label="Start"
-        icon={isLocked ? Lock : Play}
-        accessibilityHint={isLocked ? 'Needs Premium' : undefined}
-        className="flex-1"
+        icon={Play}
+        isLocked={isLocked(workout)}
         disabled={isDisabled}
         isBusy={isStarting}
         onPress={startSession}
       />
-    </View>
+    </TotalFooter>
   );
 }

@@ -1,6 +1,4 @@
-import { Card, Icon, Pressable, Text } from '@shared/components';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Card, Pressable, RadioMark, Text } from '@shared/components';
 import { type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
@@ -52,11 +50,7 @@ export function AddToWorkoutOption({
           <Text variant="strong">{title}</Text>
           <Text variant="secondary">{subtitle}</Text>
         </View>
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          size={22}
-          color={isSelected ? 'accent' : 'textSecondary'}
-        />
+        <RadioMark isSelected={isSelected} />
       </Pressable>
       {isSelected && <View className="px-4 pb-4">{children}</View>}
     </Card>

@@ -1,3 +1,4 @@
+import { ROUND_LIMIT_MESSAGE } from '@features/combinations/domain';
 import { Icon, Pressable, Text } from '@shared/components';
 import upperFirst from 'lodash/upperFirst';
 import xor from 'lodash/xor';
@@ -9,7 +10,6 @@ import {
   findRoundIndexes,
   formatRoundList,
   getRoundStatus,
-  MAX_COMBINATIONS_PER_ROUND,
   type RoundStatus,
   type Workout,
 } from '../../domain';
@@ -71,9 +71,7 @@ function listRoundNotes(workout: Workout, combinationId: string): string[] {
   const notes = [];
   if (includedIndexes.length > 0) notes.push(`Already in ${formatRoundList(includedIndexes)}.`);
   if (fullIndexes.length > 0) {
-    notes.push(
-      `${formatRoundSubject(fullIndexes)} full. A round holds ${MAX_COMBINATIONS_PER_ROUND} combinations.`,
-    );
+    notes.push(`${formatRoundSubject(fullIndexes)} full. ${ROUND_LIMIT_MESSAGE}.`);
   }
   if (emptyIndexes.length > 0) notes.push(`${formatRoundSubject(emptyIndexes)} empty so far.`);
   return notes;

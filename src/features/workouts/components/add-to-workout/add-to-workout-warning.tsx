@@ -1,23 +1,19 @@
-import { useCalledCombinationCounter } from '@features/playback';
-import { Icon, Text } from '@shared/components';
-import { useAnnouncement } from '@shared/hooks';
+import { useUncalledCounter } from '@features/playback';
+import { InlineAlert } from '@shared/components';
 import upperFirst from 'lodash/upperFirst';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { addToRounds, formatRoundList, getCombinationsByRound } from '../../domain';
 import type { AdditionSelection } from '../../hooks/use-add-to-workout';
 import type { AdditionOptions } from '../../hooks/use-addition-options';
 
-interface RoundFit {
+interface RoundOverflow {
   roundIndex: number;
   calledCount: number;
   totalCount: number;
 }
 
-function formatWarning(roundFits: RoundFit[], isFinish: boolean): string | undefined {
-  const overflows = roundFits.filter(({ calledCount, totalCount }) => calledCount < totalCount);
+function formatWarning(overflows: RoundOverflow[], isFinish: boolean): string | undefined {
   const [firstOverflow] = overflows;
   if (!firstOverflow) return undefined;
 
@@ -42,24 +38,16 @@ export function AddToWorkoutWarning({
   options: { combination, library },
   selection: { workout, roundIndexes },
 }: AddToWorkoutWarningProps): ReactNode {
-  const countCalledCombinations = useCalledCombinationCounter();
-  const { roundPlans, workSec, pace, tempo } = addToRounds(workout, combination, roundIndexes);
-  const roundFits = getCombinationsByRound(roundPlans, library).flatMap((round, roundIndex) => {
-    if (!countCalledCombinations || !roundIndexes.includes(roundIndex)) return [];
-    const combinations = round.map(({ strikes }) => strikes);
-    const calledCount = countCalledCombinations({ combinations, workSec, pace, tempo });
-    return { roundIndex, calledCount, totalCount: combinations.length };
+  const countUncalled = useUncalledCounter();
+  const { roundPlans } = addToRounds(workout, combination, roundIndexes);
+
+  const overflows = getCombinationsByRound(roundPlans, library).flatMap((round, roundIndex) => {
+    const uncalledCount = roundIndexes.includes(roundIndex) && countUncalled?.(round, workout);
+    if (!uncalledCount) return [];
+    return { roundIndex, calledCount: round.length - uncalledCount, totalCount: round.length };
   });
-  const warning = formatWarning(roundFits, combination.finishId !== null);
-  useAnnouncement(warning);
-  if (!warning) return null;
 
   return (
-    <View accessible role="alert" className="flex-row gap-2 rounded-2xl bg-control-background p-3">
-      <Icon icon={TriangleAlert} size={16} color="phaseReady" />
-      <Text variant="secondary" color="text" className="flex-1">
-        {warning}
-      </Text>
-    </View>
+    <InlineAlert tone="warning" message={formatWarning(overflows, combination.finishId !== null)} />
   );
 }

@@ -1,4 +1,5 @@
 import type { Combination } from '@features/combinations/domain';
+import { moveToIndex } from '@shared/move-to-index';
 import { selectionAsync } from 'expo-haptics';
 import without from 'lodash/without';
 import type { ReactNode } from 'react';
@@ -29,9 +30,7 @@ export function RoundCombinationList({
     const targetIndex = combinationIds.indexOf(id) + offset;
     if (targetIndex < 0 || targetIndex >= combinationIds.length) return;
 
-    const reorderedIds = without(combinationIds, id);
-    reorderedIds.splice(targetIndex, 0, id);
-    onChange(reorderedIds);
+    onChange(moveToIndex(combinationIds, id, targetIndex));
     AccessibilityInfo.announceForAccessibility(
       `${name} is now ${targetIndex + 1} of ${combinationIds.length}`,
     );

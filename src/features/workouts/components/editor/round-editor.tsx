@@ -1,12 +1,12 @@
 import type { Combination } from '@features/combinations/domain';
-import { Button, Card, FieldError, Notice, Text } from '@shared/components';
+import { MAX_COMBINATIONS_PER_ROUND, ROUND_LIMIT_MESSAGE } from '@features/combinations/domain';
+import { Button, Card, InlineAlert, Notice, Text } from '@shared/components';
 import { formatCount } from '@shared/format';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MAX_COMBINATIONS_PER_ROUND } from '../../domain';
 import { RoundHeader } from '../round-header';
 import { RoundCombinationList, type ScrollViewRef } from './round-combination-list';
 
@@ -60,7 +60,7 @@ export function RoundEditor({
               />
             )}
           </RoundHeader>
-          <FieldError message={error} />
+          <InlineAlert message={error} />
         </View>
         {combinations.length > 0 && (
           <RoundCombinationList
@@ -74,7 +74,7 @@ export function RoundEditor({
             <Button label="Add combinations" icon={Plus} variant="secondary" onPress={onAdd} />
           ) : (
             <Text variant="secondary" className="text-center">
-              A round holds up to {MAX_COMBINATIONS_PER_ROUND} combinations.
+              {ROUND_LIMIT_MESSAGE}.
             </Text>
           )}
         </View>

@@ -1,5 +1,5 @@
 import type { Combination } from '@features/combinations/domain';
-import { useCalledCombinationCounter } from '@features/playback';
+import { useUncalledCounter } from '@features/playback';
 import { Section } from '@shared/components';
 import isEqual from 'lodash/isEqual';
 import type { ReactNode } from 'react';
@@ -34,25 +34,17 @@ export function RoundsField({
   onAdd,
   onCopy,
 }: RoundsFieldProps): ReactNode {
-  const { roundPlans, workSec, pace, tempo } = draft;
+  const { roundPlans } = draft;
   const { errors } = useFormState<WorkoutDraft>();
-  const countCalledCombinations = useCalledCombinationCounter();
+  const countUncalled = useUncalledCounter();
 
   const rounds = getCombinationsByRound(roundPlans, library).map(
-    (combinations, roundIndex): EditedRound => {
-      const calledCount = countCalledCombinations?.({
-        combinations: combinations.map(({ strikes }) => strikes),
-        workSec,
-        pace,
-        tempo,
-      });
-      return {
-        combinations,
-        theme: roundPlans[roundIndex]?.theme ?? null,
-        uncalledCount: calledCount === undefined ? 0 : combinations.length - calledCount,
-        error: errors.roundPlans?.[roundIndex]?.combinationIds?.message,
-      };
-    },
+    (combinations, roundIndex): EditedRound => ({
+      combinations,
+      theme: roundPlans[roundIndex]?.theme ?? null,
+      uncalledCount: countUncalled?.(combinations, draft) ?? 0,
+      error: errors.roundPlans?.[roundIndex]?.combinationIds?.message,
+    }),
   );
   const selectedRound = rounds[selectedIndex];
   if (!selectedRound) return null;

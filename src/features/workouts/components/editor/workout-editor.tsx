@@ -1,6 +1,7 @@
 import { useAppNavigation } from '@core/routes';
 import { CombinationPickerSheet } from '@features/combinations';
 import type { Combination } from '@features/combinations/domain';
+import { getTotalDurationSec } from '@features/playback/domain';
 import { PremiumButton } from '@features/subscription';
 import {
   Badge,
@@ -18,7 +19,7 @@ import { type FieldErrors, FormProvider } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { MAX_COMBINATIONS_PER_ROUND, type Workout, type WorkoutDraft } from '../../domain';
+import { type Workout, type WorkoutDraft } from '../../domain';
 import { setRoundCombinations } from '../../domain/round-plan-edits';
 import { findInvalidRoundIndex } from '../../domain/workout-draft';
 import { useBulkEdits } from '../../hooks/use-bulk-edits';
@@ -89,7 +90,7 @@ export function WorkoutEditor({ workout, library }: WorkoutEditorProps): ReactNo
         isScrollable={false}
         accessory={isCopy && <Badge label="Saves as your own copy" icon={Copy} />}
         footer={
-          <TotalFooter timing={draft}>
+          <TotalFooter totalSec={getTotalDurationSec(draft)}>
             <PremiumButton label="Save workout" isBusy={isSaving} onPress={submitDraft} />
           </TotalFooter>
         }
@@ -129,7 +130,7 @@ export function WorkoutEditor({ workout, library }: WorkoutEditorProps): ReactNo
         title={`Add to round ${roundIndex + 1}`}
         workoutDiscipline={draft.discipline}
         addedIds={roundCombinationIds}
-        maxCount={MAX_COMBINATIONS_PER_ROUND}
+
         onAdd={addCombinations}
         onClose={() => setIsPickerOpen(false)}
       />

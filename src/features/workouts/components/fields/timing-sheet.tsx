@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { Button, FieldError, Sheet, TextInput } from '@shared/components';
+import { Button, InlineAlert, Sheet, TextInput } from '@shared/components';
 import { type PromptCallbacks, usePromptSheet } from '@shared/hooks';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { type ReactNode, useState } from 'react';
@@ -67,7 +67,7 @@ export function TimingSheet({
         onFocus={() => setIsTyping(true)}
         onSubmitEditing={() => void submitInput()}
       />
-      <FieldError message={fieldState.error?.message} />
+      <InlineAlert message={fieldState.error?.message} />
       {isTyping ? (
         <Button
           label="Use the wheel"

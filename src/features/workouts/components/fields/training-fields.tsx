@@ -1,5 +1,5 @@
-import { FOCUS_LABELS, FOCUSES, LEVEL_LABELS, LEVELS } from '@core/training';
-import { PillGroup, Section } from '@shared/components';
+import { FOCUS_LABELS, FOCUSES } from '@core/training';
+import { LevelField, PillGroup, Section } from '@shared/components';
 import type { ReactNode } from 'react';
 
 import type { Workout } from '../../domain';
@@ -16,15 +16,7 @@ interface TrainingFieldsProps {
 export function TrainingFields({ values, onChange }: TrainingFieldsProps): ReactNode {
   return (
     <>
-      <Section label="Level">
-        <PillGroup
-          label="Level"
-          options={LEVELS}
-          optionLabels={LEVEL_LABELS}
-          value={values.level}
-          onChange={(level) => onChange({ level })}
-        />
-      </Section>
+      <LevelField value={values.level} onChange={(level) => onChange({ level })} />
       <Section label="Focus">
         <PillGroup
           label="Focus"

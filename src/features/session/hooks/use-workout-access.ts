@@ -1,8 +1,9 @@
 import { useAppNavigation } from '@core/routes';
-import { requiresPremium } from '@features/session/domain';
 import { useSettings } from '@features/settings';
 import { usePremiumGate } from '@features/subscription';
 import type { Workout } from '@features/workouts/domain';
+
+import { requiresPremium } from '../domain/start-rules';
 
 interface WorkoutAccess {
   isLocked: (workout: Workout) => boolean;

@@ -1,1 +1,0 @@
-export { requiresPremium } from './start-rules';
