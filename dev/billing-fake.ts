@@ -3,6 +3,8 @@ import type { Clock } from '@core/clock';
 import { add } from 'date-fns/add';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { simulateLatency } from './simulate-latency';
+
 export const FAKE_PURCHASE_OUTCOMES = ['success', 'cancel', 'pending', 'failure'] as const;
 
 const YEARLY_PLAN = createPlan({
@@ -47,7 +49,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
 
   async function simulateRequest(): Promise<FakeBillingState> {
     const { latencyMs } = state.getState();
-    if (latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, latencyMs));
+    await simulateLatency(latencyMs);
     if (state.getState().isOffline) throw new Error('The fake store is offline');
     return state.getState();
   }

@@ -2,6 +2,8 @@ import type { AudioPlayer, AudioPlayerStatus, CreateAudioPlayer } from '@core/au
 import { createPhoneAudioPlayer } from '@core/audio/phone-audio-player';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { simulateLatency } from './simulate-latency';
+
 /** The real player, with controls that act on it without the app's knowledge, as the OS does. */
 interface ControlledAudio {
   /** Creating a player rejects while `isFailing` is true, and takes `latencyMs`. */
@@ -24,7 +26,7 @@ export function createControlledAudio(): ControlledAudio {
     state,
     async createAudioPlayer(uri, onEvent) {
       const { isFailing, latencyMs } = state.getState();
-      if (latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, latencyMs));
+      await simulateLatency(latencyMs);
       if (isFailing) throw new Error('Simulated audio player failure');
       const player = await createPhoneAudioPlayer(uri, onEvent);
       activePlayer = player;

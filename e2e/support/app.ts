@@ -1,3 +1,4 @@
+import type { SqlExecutor } from '@core/database';
 import { expect, type Page } from '@playwright/test';
 
 import { API_PORT } from './api-server';
@@ -57,4 +58,16 @@ export async function openAppWithSampleData(page: Page) {
 
 export async function executeSql(page: Page, sql: string) {
   await page.evaluate((statement) => roundcallDev.database.execAsync(statement), sql);
+}
+
+/** Lets a repository's write functions run against the database in `page`. */
+export function createPageExecutor(page: Page) {
+  return {
+    runAsync: (...query) =>
+      page.evaluate((query) => roundcallDev.database.runAsync(...query), query),
+  } as SqlExecutor;
+}
+
+export async function scrollToHeading(page: Page, name: string) {
+  await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
 }

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, openTab, pressButton } from './app';
+import { executeSql, getButton, openTab, pressButton } from './app';
 
 export const CATALOG_URL = /:\d+\/voices$/;
 export const PACK_URL = /\/voices\/[\w-]+\/pack$/;
@@ -37,7 +37,7 @@ export async function throttleNetwork(page: Page, bytesPerSec: number) {
 
 /** Makes the server's version of each installed voice an update, from the next launch. */
 export async function downgradeInstalledVoices(page: Page) {
-  await page.evaluate(() => roundcallDev.database.execAsync('UPDATE voice_packs SET version = 0'));
+  await executeSql(page, 'UPDATE voice_packs SET version = 0');
 }
 
 /** Deletes the pack files but not their rows, with effect from the next launch. */

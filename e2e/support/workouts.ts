@@ -1,11 +1,17 @@
-import type { SqlExecutor } from '@core/database';
 import { upsertCombinations } from '@features/combinations/combination-repository';
 import type { Combination } from '@features/combinations/domain';
 import type { Workout } from '@features/workouts/domain';
 import { upsertWorkouts } from '@features/workouts/workout-repository';
 import { expect, type Page } from '@playwright/test';
 
-import { expectHeading, openTab, pressButton, restartApp, selectOption } from './app';
+import {
+  createPageExecutor,
+  expectHeading,
+  openTab,
+  pressButton,
+  restartApp,
+  selectOption,
+} from './app';
 
 type TimingLabel = 'Rounds' | 'Work' | 'Rest' | 'Tempo';
 
@@ -88,10 +94,7 @@ export async function seedWorkouts(
   workouts: Workout[],
   combinations: Combination[] = [],
 ) {
-  const executor = {
-    runAsync: (...query) =>
-      page.evaluate((query) => roundcallDev.database.runAsync(...query), query),
-  } as SqlExecutor;
+  const executor = createPageExecutor(page);
   await upsertCombinations(executor, combinations);
   await upsertWorkouts(executor, workouts);
   await restartApp(page);
