@@ -139,6 +139,29 @@ describe('by name', () => {
   });
 });
 
+describe('by discipline, level or focus', () => {
+  const combinations = [
+    buildCombination({ name: 'A', discipline: 'boxing', level: 'advanced' }),
+    buildCombination({ name: 'B', discipline: 'kickboxing', focusTags: ['conditioning'] }),
+    buildCombination({ name: 'C', discipline: 'muay_thai' }),
+    buildCombination({ name: 'D', discipline: 'muay_thai', strikes: ['jab', 'teep'] }),
+  ];
+
+  it.each([
+    ['boxing', ['A']],
+    ['boxing combos', ['A']],
+    ['kickboxing', ['B']],
+    ['kick-boxing', ['B']],
+    ['Muay Thai', ['C', 'D']],
+    ['muaythai', ['C', 'D']],
+    ['muay thai teep', ['D']],
+    ['advanced', ['A']],
+    ['beginner conditioning', ['B']],
+  ])('lists the matches of %j', (query, expectedNames) => {
+    expect(searchNames(query, { combinations })).toEqual(expectedNames);
+  });
+});
+
 it.each([
   ['jab, cross, lead hook', 'Classic'],
   ['push kick cross', 'Stop and Score'],

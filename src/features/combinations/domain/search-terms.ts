@@ -20,7 +20,10 @@ export interface SearchTerm {
 /** Expands `123` to `1 2 3`, and translates left and right to lead and rear. */
 function splitWords(text: string, stance: Stance): string[] {
   const sideNames = SIDE_NAMES_BY_STANCE[stance];
-  return compact(normalizeSearchText(text).split(' ')).flatMap((word) => {
+  const normalizedText = normalizeSearchText(text)
+    .replace('kick box', 'kickbox')
+    .replace('muaythai', 'muay thai');
+  return compact(normalizedText.split(' ')).flatMap((word) => {
     if (word === sideNames.lead) return 'lead';
     if (word === sideNames.rear) return 'rear';
     return PUNCH_NUMBERS.test(word) ? [...word] : word;

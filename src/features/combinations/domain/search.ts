@@ -24,17 +24,26 @@ export const EMPTY_SEARCH_CRITERIA: SearchCriteria = {
 interface SearchEntry {
   combination: Combination;
   normalizedName: string;
+  /** The discipline, level and focus tags. Each word follows a space. */
+  keywords: string;
   movements: Movement[];
 }
 
 /** How closely the terms fit the strikes: all of them, an unbroken run, or a run with gaps. */
 type MatchQuality = 'exact' | 'contiguous' | 'sparse';
 
+function formatKeywords({ discipline, level, focusTags }: Combination): string {
+  // The last two words let "boxing combos" match.
+  const words = [discipline, level, ...focusTags, 'combinations', 'combos'];
+  return ` ${words.join(' ').replace('_', ' ')}`;
+}
+
 /** Precomputes the values that do not depend on the query. */
 export function createSearchIndex(combinations: readonly Combination[]): SearchEntry[] {
   return combinations.map((combination) => ({
     combination,
     normalizedName: normalizeSearchText(combination.name),
+    keywords: formatKeywords(combination),
     movements: getMovements(combination.strikes),
   }));
 }
@@ -49,9 +58,11 @@ function matchesFilters(entry: SearchEntry, criteria: SearchCriteria): boolean {
 
 /** Every term must match, and the terms that match strikes must match them in order. */
 function matchTerms(entry: SearchEntry, terms: readonly SearchTerm[]): MatchQuality | null {
-  const { strikes } = entry.combination;
+  const { combination, normalizedName, keywords } = entry;
+  const { strikes } = combination;
   const strikeTerms = terms.filter(
-    (term) => term.isStrikeName || !entry.normalizedName.includes(term.text),
+    ({ text, isStrikeName }) =>
+      isStrikeName || !(normalizedName.includes(text) || keywords.includes(` ${text}`)),
   );
   let matchedTermCount = 0;
   for (const code of strikes) {
