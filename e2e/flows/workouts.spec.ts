@@ -18,6 +18,8 @@ import {
   submitTiming,
 } from '../support/workouts';
 
+const WHEEL_ITEM_HEIGHT = 44;
+
 const DRAG_ACTIVATION_MS = 400;
 
 test.beforeEach(({ page }) => openApp(page, { isPremium: true }));
@@ -53,6 +55,17 @@ test('saving 0 rounds is blocked with an error on the field', async ({ page }) =
   );
   await pressButton(page, 'Close');
   await expect(getButton(page, 'Rounds: 3')).toBeVisible();
+});
+
+test('the wheel scrolls in Pre-session, whose list contains it', async ({ page }) => {
+  await pressButton(page, /^Straight Talk/);
+  await pressButton(page, /^Work:/);
+  await expect(getButton(page, 'Done')).toBeInViewport({ ratio: 1 });
+  await page.getByRole('slider').hover();
+
+  await page.mouse.wheel(0, 2 * WHEEL_ITEM_HEIGHT);
+
+  await expect(page.getByLabel('Work value')).toHaveValue('2:10');
 });
 
 test('the wheel sets a timing field', async ({ page }) => {

@@ -1,11 +1,11 @@
 import {
   expectHeading,
   getButton,
-  getVisibleText,
   openApp,
+  openAppWithSampleData,
   openTab,
   pressButton,
-  restartApp,
+  scrollToHeading,
   selectOption,
 } from '../support/app';
 import { completeNextCampSession } from '../support/camp';
@@ -27,7 +27,8 @@ test('camp as a guest', async ({ page }) => {
   await pressButton(page, /^Session 8,/);
   await captureState(page, 'camp-session-locked');
 
-  await getVisibleText(page, 'Club Sandwich').last().scrollIntoViewIfNeeded();
+  // The list renders a round only when it is near the viewport.
+  for (const roundNumber of [3, 5, 6]) await scrollToHeading(page, `Round ${roundNumber}`);
   await captureState(page, 'camp-session-long-combinations');
 
   await getButton(page, 'Switch kick').last().click();
@@ -36,9 +37,7 @@ test('camp as a guest', async ({ page }) => {
 
 test('camp from session 5 to its end', async ({ page }) => {
   test.slow();
-  await openApp(page, { isPremium: true });
-  await page.evaluate(() => roundcallDev.loadSampleData());
-  await restartApp(page);
+  await openAppWithSampleData(page);
   await openTab(page, 'Camp');
   await expectHeading(page, 'Foundations');
   await captureState(page, 'camp-in-progress');

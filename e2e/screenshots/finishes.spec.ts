@@ -1,10 +1,18 @@
 import { BUNDLED_COMBINATIONS } from '@features/combinations/domain';
 import { findFinish } from '@features/finishes/domain';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { buildCombination, buildWorkout } from '@tests/factories';
 import times from 'lodash/times';
 
-import { expectHeading, getVisibleText, openApp, openTab, pressButton } from '../support/app';
+import {
+  executeSql,
+  expectHeading,
+  getVisibleText,
+  openApp,
+  openTab,
+  pressButton,
+  scrollToHeading,
+} from '../support/app';
 import { openStudy, toggleRound } from '../support/finishes';
 import { captureState, test } from '../support/screenshots';
 import { seekSession, startSession } from '../support/session';
@@ -37,10 +45,6 @@ const LONGEST_WORKOUT = buildWorkout(
 );
 const REST_START_SEC = 40;
 const ROUND_2_START_SEC = 70;
-
-async function scrollToHeading(page: Page, name: string) {
-  await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
-}
 
 test('finish studies for a guest', async ({ page }) => {
   await openApp(page);
@@ -111,10 +115,10 @@ test('importing without a compatible workout', async ({ page }) => {
   await captureState(page, 'import-incompatible');
 
   await page.getByRole('radio').nth(1).click();
-  await toggleRound(page, 1);
   await captureState(page, 'import-structured');
+  await toggleRound(page, 1);
 
-  await page.evaluate(() => roundcallDev.database.execAsync('PRAGMA query_only = ON'));
+  await executeSql(page, 'PRAGMA query_only = ON');
   await pressButton(page, 'Copy and add to 1 round');
   await expect(getVisibleText(page, 'That didn’t save')).toBeVisible();
   await captureState(page, 'import-error');

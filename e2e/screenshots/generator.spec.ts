@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import {
+  executeSql,
   expectHeading,
   getVisibleText,
   openApp,
@@ -42,9 +43,7 @@ test('longest generated workout', async ({ page }) => {
 
 test('no matching combinations', async ({ page }) => {
   await openApp(page, { isPremium: true });
-  await page.evaluate(() =>
-    roundcallDev.database.execAsync(`DELETE FROM combinations WHERE discipline = 'karate'`),
-  );
+  await executeSql(page, `DELETE FROM combinations WHERE discipline = 'karate'`);
   await restartApp(page);
   await pressButton(page, /^Generate/);
   await selectOption(page, 'Karate');

@@ -1,6 +1,10 @@
+import { CAMP_WORKOUTS } from '@features/camp/domain';
+import { insertSessionRecord } from '@features/history/history-repository';
 import { expect, type Page } from '@playwright/test';
+import { buildCombination, buildSessionRecord } from '@tests/factories';
 
 import {
+  createPageExecutor,
   executeSql,
   expectHeading,
   getVisibleText,
@@ -9,7 +13,9 @@ import {
   pressButton,
   restartApp,
 } from '../support/app';
+import { addStrikes, enterCombinationName, openLibrary } from '../support/library';
 import { captureState, test } from '../support/screenshots';
+import { seedWorkouts } from '../support/workouts';
 
 /** Opens the app with a table that no query can read. */
 async function openAppWithoutTable(page: Page, tableName: string) {
@@ -61,4 +67,63 @@ test('Add to workout while its query fails', async ({ page }) => {
   await pressButton(page, 'Add to workout');
   await expectHeading(page, 'That didn’t load');
   await captureState(page, 'add-to-workout-error');
+});
+
+test('Pre-session for a locked camp session', async ({ page }) => {
+  const workout = CAMP_WORKOUTS[2]!;
+  await openApp(page, { isPremium: true });
+  await insertSessionRecord(
+    createPageExecutor(page),
+    buildSessionRecord({ workoutId: workout.id, workoutName: workout.name }),
+  );
+  await openTab(page, 'Me');
+  await pressButton(page, /^History/);
+  await pressButton(page, new RegExp(workout.name));
+
+  await pressButton(page, 'Do it again');
+
+  await expect(getVisibleText(page, 'This session is locked')).toBeVisible();
+  await captureState(page, 'pre-session-camp-locked');
+});
+
+test('a study that an update removed', async ({ page }) => {
+  await openApp(page);
+  await seedWorkouts(page, [], [buildCombination({ finishId: 'removed' })]);
+  await openTab(page, 'Library');
+  await pressButton(page, /^Test Combination/);
+
+  await page.getByRole('link', { name: 'Open the finish study' }).click();
+
+  await expectHeading(page, 'Study not available');
+  await captureState(page, 'finish-removed');
+});
+
+test('Add to workout for a deleted combination', async ({ page }) => {
+  await openLibrary(page, { isPremium: true });
+  await pressButton(page, /^The One-Two Boxing/);
+  await executeSql(page, `DELETE FROM combinations WHERE id = 'boxing-one-two'`);
+
+  await pressButton(page, 'Add to workout');
+
+  await expectHeading(page, 'Nothing to add');
+  await captureState(page, 'add-to-workout-deleted');
+});
+
+test('the detail of a deleted combination', async ({ page }) => {
+  await openLibrary(page, { isPremium: true });
+  await executeSql(
+    page,
+    `CREATE TRIGGER delete_on_insert AFTER INSERT ON combinations
+     BEGIN DELETE FROM combinations WHERE id = NEW.id; END`,
+  );
+  await pressButton(page, 'Create');
+  await addStrikes(page, ['Jab', 'Cross']);
+  await pressButton(page, 'Name and save');
+  await enterCombinationName(page, 'My Opener');
+
+  await pressButton(page, 'Save combination');
+
+  await expectHeading(page, 'No longer here');
+  await expect(getVisibleText(page, 'Combination saved')).toBeHidden();
+  await captureState(page, 'combination-deleted');
 });

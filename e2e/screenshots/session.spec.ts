@@ -5,6 +5,7 @@ import {
   expectHeading,
   getVisibleText,
   openApp,
+  openTab,
   pressButton,
   selectOption,
 } from '../support/app';
@@ -42,6 +43,11 @@ test('the Starter Workout', async ({ page }) => {
 test('long combinations and a finish', async ({ page }) => {
   await openSavedWorkout(page, [['four', 'three'], ['finish'], COMBINATION_IDS]);
   await captureState(page, 'pre-session-saved');
+
+  await pressButton(page, /^Work:/);
+  await expect(page.getByRole('slider').getByText('1:00')).toBeInViewport();
+  await captureState(page, 'pre-session-timing');
+  await pressButton(page, 'Close');
   await startSession(page);
 
   await seekSession(page, 13);
@@ -52,6 +58,19 @@ test('long combinations and a finish', async ({ page }) => {
   await captureState(page, 'session-rest');
   await seekSession(page, 195);
   await captureState(page, 'session-work-long');
+});
+
+test('a southpaw with callouts by number', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Me');
+  await selectOption(page, 'Numbers');
+  await selectOption(page, 'Southpaw');
+  await openTab(page, 'Train');
+  await pressButton(page, 'Start Starter Workout');
+
+  await startSession(page);
+  await seekSession(page, 312);
+  await captureState(page, 'session-work-numbers');
 });
 
 test('pauses and an early end', async ({ page }) => {

@@ -1,7 +1,14 @@
 import { expect } from '@playwright/test';
 import noop from 'lodash/noop';
 
-import { getButton, getVisibleText, openApp, pressButton, restartApp } from '../support/app';
+import {
+  executeSql,
+  getButton,
+  getVisibleText,
+  openApp,
+  pressButton,
+  restartApp,
+} from '../support/app';
 import { captureState, test } from '../support/screenshots';
 import {
   CATALOG_URL,
@@ -43,10 +50,9 @@ test('voice update and missing pack', async ({ page }) => {
   await openVoicePicker(page);
   await downloadVoice(page, 'Fraser');
   await downgradeInstalledVoices(page);
-  await page.evaluate(() =>
-    roundcallDev.database.execAsync(
-      `UPDATE voice_packs SET name = 'Fraser Montgomery-Abernethy of Inverness'`,
-    ),
+  await executeSql(
+    page,
+    `UPDATE voice_packs SET name = 'Fraser Montgomery-Abernethy of Inverness'`,
   );
   await restartApp(page);
   await openVoicePicker(page);

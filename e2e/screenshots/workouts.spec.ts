@@ -9,6 +9,7 @@ import {
   getVisibleText,
   openApp,
   pressButton,
+  scrollToHeading,
   selectOption,
 } from '../support/app';
 import { captureState, test } from '../support/screenshots';
@@ -70,12 +71,6 @@ async function openSeededWorkouts(page: Page) {
   await openMyWorkouts(page);
 }
 
-async function scrollToRounds(page: Page) {
-  await page
-    .getByRole('heading', { name: 'Round by round' })
-    .evaluate((heading) => heading.scrollIntoView());
-}
-
 test('new workout', async ({ page }) => {
   await openApp(page, { isPremium: true });
   await openMyWorkouts(page);
@@ -120,11 +115,11 @@ test('edited workouts', async ({ page }) => {
   await selectOption(page, 'Karate');
   await captureState(page, 'editor-discipline-change');
   await pressButton(page, 'Cancel');
-  await scrollToRounds(page);
+  await scrollToHeading(page, 'Round by round');
   await captureState(page, 'editor-round');
   await pressButton(page, 'Back');
   await selectWorkoutAction(page, 'Fifteen Rounder', 'Edit');
-  await scrollToRounds(page);
+  await scrollToHeading(page, 'Round by round');
   await captureState(page, 'editor-largest');
   await getVisibleText(page, 'A round holds up to 20 combinations.').scrollIntoViewIfNeeded();
   await captureState(page, 'editor-full-round');

@@ -8,7 +8,7 @@ export { Icon, IconCircle } from './icon';
 export { IconButton } from './icon-button';
 export { InlineAlert } from './inline-alert';
 export { LevelField } from './level-field';
-export { ListRow, RowGroup, SwitchRow } from './list-row';
+export { BusyRow, ListRow, RowGroup, SwitchRow } from './list-row';
 export { NameField } from './name-field';
 export { Notice, type NoticeProps } from './notice';
 export { Pill } from './pill';

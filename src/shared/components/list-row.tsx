@@ -1,7 +1,8 @@
+import { useThemeColors } from '@core/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Card } from './card';
@@ -50,6 +51,17 @@ export function ListRow({ accessory, onPress, ...contentProps }: ListRowProps): 
       <RowContent {...contentProps} />
       {accessory ?? <Icon icon={ChevronRight} size={18} color="textSecondary" />}
     </Pressable>
+  );
+}
+
+/** Replaces a `ListRow` while its action runs. */
+export function BusyRow(props: RowContentProps): ReactNode {
+  const colors = useThemeColors();
+  return (
+    <ListRow
+      {...props}
+      accessory={<ActivityIndicator aria-hidden color={colors.textSecondary} />}
+    />
   );
 }
 

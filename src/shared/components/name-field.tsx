@@ -3,13 +3,8 @@ import { Controller } from 'react-hook-form';
 
 import { TextField } from './text-field';
 
-interface NameFieldProps {
-  placeholder: string;
-  onSubmit?: () => void;
-}
-
 /** Edits the `name` field of the enclosing `FormProvider`. */
-export function NameField({ placeholder, onSubmit }: NameFieldProps): ReactNode {
+export function NameField({ onSubmit }: { onSubmit?: () => void }): ReactNode {
   return (
     <Controller<{ name: string }>
       name="name"
@@ -17,7 +12,7 @@ export function NameField({ placeholder, onSubmit }: NameFieldProps): ReactNode 
         <TextField
           ref={field.ref}
           label="Name"
-          placeholder={placeholder}
+          placeholder="What do you call it?"
           autoCapitalize="words"
           returnKeyType="done"
           value={field.value}

@@ -122,12 +122,7 @@ export function StackScreen({
 
   return (
     <Screen header={header} {...screenProps}>
-      {title ? (
-        <View className="gap-1">
-          <ScreenTitle title={title} />
-          {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
-        </View>
-      ) : null}
+      {title ? <ScreenTitle title={title} subtitle={subtitle} /> : null}
       {children}
     </Screen>
   );

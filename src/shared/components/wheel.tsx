@@ -2,7 +2,7 @@ import { FONT_FAMILIES, useThemeColors } from '@core/theme';
 import WheelPicker, { withVirtualized } from '@quidone/react-native-wheel-picker';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { type AccessibilityActionEvent, ScrollView, View } from 'react-native';
+import { type AccessibilityActionEvent, FlatList, View } from 'react-native';
 
 const VirtualizedWheelPicker = withVirtualized(WheelPicker);
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -25,6 +25,21 @@ export function Wheel({ label, options, value, onChange }: WheelProps): ReactNod
     if (option) onChange(option.value);
   }
 
+  const picker = (
+    <VirtualizedWheelPicker
+      width="100%"
+      data={options}
+      value={value}
+      itemHeight={44}
+      visibleItemCount={5}
+      enableScrollByTapOnItem
+      onValueChanging={() => void selectionAsync()}
+      onValueChanged={({ item }) => onChange(item.value)}
+      itemTextStyle={{ color: colors.text, fontFamily: FONT_FAMILIES.display, fontSize: 28 }}
+      overlayItemStyle={{ backgroundColor: colors.text, opacity: 0.08, borderRadius: 14 }}
+    />
+  );
+
   return (
     <View
       accessible
@@ -36,21 +51,16 @@ export function Wheel({ label, options, value, onChange }: WheelProps): ReactNod
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
     >
-      {/* A virtualized list may not be nested directly in a screen's vertical ScrollView. */}
-      <ScrollView horizontal scrollEnabled={false} contentContainerClassName="w-full">
-        <VirtualizedWheelPicker
-          width="100%"
-          data={options}
-          value={value}
-          itemHeight={44}
-          visibleItemCount={5}
-          enableScrollByTapOnItem
-          onValueChanging={() => void selectionAsync()}
-          onValueChanged={({ item }) => onChange(item.value)}
-          itemTextStyle={{ color: colors.text, fontFamily: FONT_FAMILIES.display, fontSize: 28 }}
-          overlayItemStyle={{ backgroundColor: colors.text, opacity: 0.08, borderRadius: 14 }}
-        />
-      </ScrollView>
+      {/* Directly inside a vertical list or ScrollView, a virtualized list cannot scroll itself. */}
+      <FlatList
+        horizontal
+        scrollEnabled={false}
+        data={[]}
+        renderItem={null}
+        contentContainerClassName="w-full"
+        ListHeaderComponent={picker}
+        ListHeaderComponentStyle={{ width: '100%' }}
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useAppNavigation } from '@core/routes';
-import { ConfirmSheet, ListRow, RowGroup, Section } from '@shared/components';
+import { BusyRow, ConfirmSheet, ListRow, RowGroup, Section } from '@shared/components';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -30,7 +30,7 @@ export function AccountSection(): ReactNode {
           <ListRow icon={CircleUserRound} title="Signed in" subtitle={account.email} />
           <ListRow icon={LogOut} title="Sign out" onPress={() => setActionToConfirm('signOut')} />
           {deletion.isPending ? (
-            <ListRow icon={Trash} title="Deleting your account…" />
+            <BusyRow icon={Trash} title="Deleting your account…" />
           ) : (
             <ListRow
               icon={Trash}

@@ -61,6 +61,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
       <TextField
         ref={inputRef}
         label="Email"
+        placeholder="name@example.com"
         value={typedEmail}
         error={fieldState.error?.message}
         inputMode="email"

@@ -1,12 +1,11 @@
 import { useAppNavigation } from '@core/routes';
 import { LEVEL_LABELS, PACE_LABELS } from '@core/training';
 import type { Combination } from '@features/combinations/domain';
-import { getTotalDurationSec } from '@features/playback/domain';
 import { PremiumButton } from '@features/subscription';
-import { RoundCard } from '@features/workouts';
+import { RoundList, TimingStats } from '@features/workouts';
 import { getCombinationsByRound, TIMING_FIELDS, type Workout } from '@features/workouts/domain';
-import { IconButton, StackScreen, StatTile } from '@shared/components';
-import { formatDuration, joinMetadata } from '@shared/format';
+import { IconButton, ScreenTitle, StackScreen } from '@shared/components';
+import { joinMetadata } from '@shared/format';
 import range from 'lodash/range';
 import Play from 'lucide-react-native/icons/play';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -52,12 +51,7 @@ export function GeneratorPreview({
 
   return (
     <StackScreen
-      title={workout.name}
-      subtitle={joinMetadata(
-        LEVEL_LABELS[workout.level],
-        `${PACE_LABELS[workout.pace]} pace`,
-        TIMING_FIELDS.tempo.formatValue(workout.tempo),
-      )}
+      isScrollable={false}
       accessory={
         <PremiumButton
           label="Redraw all"
@@ -74,31 +68,27 @@ export function GeneratorPreview({
         </View>
       }
     >
-      <View className="flex-row gap-2 max-[359px]:gap-1">
-        <StatTile label="Rounds" value={String(workout.rounds)} className="basis-[64px]" />
-        <StatTile label="Work" value={formatDuration(workout.workSec)} />
-        <StatTile label="Rest" value={formatDuration(workout.restSec)} />
-        <StatTile
-          label="Total"
-          value={formatDuration(getTotalDurationSec(workout))}
-          className="basis-[78px]"
+      <RoundList
+        roundPlans={workout.roundPlans}
+        combinationsByRound={getCombinationsByRound(workout.roundPlans, library)}
+        renderAccessory={(_combinations, roundIndex) => (
+          <IconButton
+            icon={RefreshCw}
+            label={`Redraw round ${roundIndex + 1}`}
+            onPress={() => handleRedraw([roundIndex])}
+          />
+        )}
+      >
+        <ScreenTitle
+          title={workout.name}
+          subtitle={joinMetadata(
+            LEVEL_LABELS[workout.level],
+            `${PACE_LABELS[workout.pace]} pace`,
+            TIMING_FIELDS.tempo.formatValue(workout.tempo),
+          )}
         />
-      </View>
-      {getCombinationsByRound(workout.roundPlans, library).map((combinations, roundIndex) => (
-        <RoundCard
-          key={roundIndex}
-          roundIndex={roundIndex}
-          theme={null}
-          combinations={combinations}
-          accessory={
-            <IconButton
-              icon={RefreshCw}
-              label={`Redraw round ${roundIndex + 1}`}
-              onPress={() => handleRedraw([roundIndex])}
-            />
-          }
-        />
-      ))}
+        <TimingStats timing={workout} hasTotal />
+      </RoundList>
     </StackScreen>
   );
 }

@@ -24,7 +24,7 @@ export function WorkoutNameSheet({ initialName, ...callbacks }: WorkoutNameSheet
         title="Save to My Workouts"
         footer={<Button label="Save workout" onPress={() => void submitName()} />}
       >
-        <NameField placeholder="Tuesday Bag Work" onSubmit={() => void submitName()} />
+        <NameField onSubmit={() => void submitName()} />
       </Sheet>
     </FormProvider>
   );

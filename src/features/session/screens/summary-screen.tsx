@@ -28,6 +28,15 @@ function SummaryHeading({ record }: { record: SessionRecord }): ReactNode {
   );
 }
 
+function EarlyEndNote({ record }: { record: SessionRecord }): ReactNode {
+  if (record.workSecDone === 0) {
+    return <EmptyState title="Stopped before the bell" message="Come back when you’re ready." />;
+  }
+  return (
+    <EmptyState pose="jab" title="It all counts" message="The work you did is in your history." />
+  );
+}
+
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
   const recordQuery = useSessionRecord(route.params.sessionId);
 
@@ -54,12 +63,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
                 <SessionAchievements sessionId={record.id} />
               </SessionReport>
               <WeekStrip />
-              {record.workSecDone === 0 && (
-                <EmptyState
-                  title="Stopped before the bell"
-                  message="Come back when you’re ready."
-                />
-              )}
+              {record.status === 'abandoned' && <EarlyEndNote record={record} />}
             </>
           )
         }

@@ -1,12 +1,10 @@
 import { useServices } from '@core/services';
-import { useThemeColors } from '@core/theme';
-import { Icon, ListRow, RowGroup, Section, useShowToast } from '@shared/components';
+import { BusyRow, Icon, ListRow, RowGroup, Section, useShowToast } from '@shared/components';
 import { useOpenLink } from '@shared/hooks';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { getRestoreNotice } from '../billing-notices';
 import { useRestore } from '../hooks/use-store-mutations';
@@ -14,7 +12,6 @@ import { PremiumStatusCard } from './premium-status-card';
 
 export function SubscriptionSection(): ReactNode {
   const { billing } = useServices();
-  const colors = useThemeColors();
   const showToast = useShowToast();
   const restore = useRestore();
   const { openLink, errorMessage } = useOpenLink();
@@ -39,11 +36,7 @@ export function SubscriptionSection(): ReactNode {
           onPress={() => openLink(billing.manageSubscriptionUrl)}
         />
         {restore.isPending ? (
-          <ListRow
-            icon={RotateCcw}
-            title="Restoring…"
-            accessory={<ActivityIndicator aria-hidden color={colors.textSecondary} />}
-          />
+          <BusyRow icon={RotateCcw} title="Restoring…" />
         ) : (
           <ListRow icon={RotateCcw} title="Restore purchases" onPress={restorePurchases} />
         )}

@@ -10,6 +10,13 @@ const FIGURE_WIDTH_RATIO = 0.48;
 /** The margins and the text column, which the figure must leave free. */
 const RESERVED_WIDTH = 184;
 const MAX_LARGE_TITLE_LENGTH = 16;
+const MAX_MEDIUM_TITLE_LENGTH = 24;
+
+function getTitleClass({ length }: string): string {
+  if (length > MAX_MEDIUM_TITLE_LENGTH) return 'text-[24px] leading-[27px] max-[359px]:text-[21px]';
+  if (length > MAX_LARGE_TITLE_LENGTH) return 'text-[32px] leading-[35px]';
+  return 'leading-[45px] max-[359px]:text-[36px] max-[359px]:leading-[38px]';
+}
 
 interface HeroCardProps {
   eyebrow: string;
@@ -21,10 +28,6 @@ interface HeroCardProps {
 export function HeroCard({ eyebrow, workout, isLocked, onStart }: HeroCardProps): ReactNode {
   const { width } = useWindowDimensions();
   const figureSize = Math.min(width * FIGURE_WIDTH_RATIO, width - RESERVED_WIDTH);
-  const titleClass =
-    workout.name.length > MAX_LARGE_TITLE_LENGTH
-      ? 'text-[32px] leading-[35px]'
-      : 'leading-[45px] max-[359px]:text-[36px] max-[359px]:leading-[38px]';
 
   return (
     <View className="min-h-[216px] justify-between gap-3 overflow-hidden rounded-3xl bg-accent p-5">
@@ -43,9 +46,9 @@ export function HeroCard({ eyebrow, workout, isLocked, onStart }: HeroCardProps)
         <Text
           variant="title"
           role="heading"
-          numberOfLines={3}
+          numberOfLines={4}
           color="onAccent"
-          className={`w-3/5 ${titleClass}`}
+          className={`w-3/5 ${getTitleClass(workout.name)}`}
         >
           {workout.name}
         </Text>

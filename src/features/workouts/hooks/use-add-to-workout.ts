@@ -46,7 +46,8 @@ export function useAddToWorkout(
             ),
       );
     },
-    onSuccess: invalidateWorkouts,
+    // The result is rendered from the addition, so it does not wait for the refetch.
+    onSuccess: () => void invalidateWorkouts(),
     onPremiumRequired,
   });
   const undoMutation = useMutation({

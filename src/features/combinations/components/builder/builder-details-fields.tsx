@@ -10,7 +10,7 @@ export function BuilderDetailsFields(): ReactNode {
 
   return (
     <>
-      <NameField placeholder="What do you call it?" />
+      <NameField />
       <Controller
         control={control}
         name="level"

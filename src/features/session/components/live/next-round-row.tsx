@@ -14,6 +14,7 @@ import type { SessionCombination } from '../../domain/session-snapshot';
 const RESERVED_WIDTH = 66;
 const COLUMN_GAP = 12;
 const FINISH_BADGE = { width: 70, height: 24 };
+const MAX_THUMBNAIL_SIZE = 66;
 const THUMBNAIL_PADDING = 4;
 const MIN_FIGURE_SIZE = 36;
 /** The dimensions of `StrikeChips`, at the default text size. */
@@ -22,22 +23,23 @@ const CHIP = { characterWidth: 7.1, lineHeight: 18, height: 30, paddingX: 10, ga
 interface NextRoundRowProps {
   combination: SessionCombination;
   calloutStyle: CalloutStyle;
-  height: number;
+  maxHeight: number;
 }
 
-/** A combination whose chips would exceed `height` is shown as text. */
+/** A combination whose chips would exceed `maxHeight` is shown as text. */
 export function NextRoundRow({
   combination: { strikes, finishId },
   calloutStyle,
-  height,
+  maxHeight,
 }: NextRoundRowProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const heightAboveBadge = height - FINISH_BADGE.height * fontScale;
+  const thumbnailSize = Math.min(maxHeight, MAX_THUMBNAIL_SIZE);
+  const heightAboveBadge = thumbnailSize - FINISH_BADGE.height * fontScale;
   const isBadgeInThumbnail = finishId !== null && heightAboveBadge >= MIN_FIGURE_SIZE;
   const isBadgeTrailing = finishId !== null && !isBadgeInThumbnail;
-  const figureSize = isBadgeInThumbnail ? heightAboveBadge : height - 2 * THUMBNAIL_PADDING;
+  const figureSize = isBadgeInThumbnail ? heightAboveBadge : thumbnailSize - 2 * THUMBNAIL_PADDING;
   const hasThumbnail = figureSize >= MIN_FIGURE_SIZE;
-  const thumbnailWidth = hasThumbnail ? height + COLUMN_GAP : 0;
+  const thumbnailWidth = hasThumbnail ? thumbnailSize + COLUMN_GAP : 0;
   const badgeWidth = isBadgeTrailing ? FINISH_BADGE.width * fontScale + COLUMN_GAP : 0;
   const chipRows = wrapChips(
     strikes.map(getStrike).map(({ label, number }) => (number ? `${number} ${label}` : label)),
@@ -45,14 +47,14 @@ export function NextRoundRow({
     width - RESERVED_WIDTH - thumbnailWidth - badgeWidth,
   );
   const chipsHeight = chipRows.length * (CHIP.height * fontScale + CHIP.gap) - CHIP.gap;
-  const textLineCount = Math.max(1, Math.floor(height / (CHIP.lineHeight * fontScale)));
+  const textLineCount = Math.max(1, Math.floor(maxHeight / (CHIP.lineHeight * fontScale)));
 
   return (
-    <View className="flex-row items-center" style={{ minHeight: height, gap: COLUMN_GAP }}>
+    <View className="flex-row items-center" style={{ minHeight: thumbnailSize, gap: COLUMN_GAP }}>
       {hasThumbnail && (
         <View
           className="items-center justify-center rounded-2xl bg-control-background"
-          style={{ minWidth: height, height }}
+          style={{ minWidth: thumbnailSize, height: thumbnailSize }}
         >
           <StrikeFigure
             strikeCode={getSignatureStrike(strikes)}
@@ -63,7 +65,7 @@ export function NextRoundRow({
         </View>
       )}
       <View className="flex-1">
-        {chipsHeight <= height ? (
+        {chipsHeight <= maxHeight ? (
           <StrikeChips strikeCodes={strikes} />
         ) : (
           <Text variant="chip" numberOfLines={textLineCount} maxFontSizeMultiplier={1.5}>

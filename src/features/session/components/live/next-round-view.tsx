@@ -1,5 +1,4 @@
 import { Button, Card, Text } from '@shared/components';
-import clamp from 'lodash/clamp';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -11,8 +10,7 @@ import { NextRoundRow } from './next-round-row';
 const VISIBLE_COMBINATION_COUNT = 3;
 /** The card without its rows, and Skip rest, at the default text size. */
 const RESERVED_HEIGHT = 202;
-const MIN_ROW_HEIGHT = 30;
-const MAX_ROW_HEIGHT = 66;
+const MIN_ROW_AREA_HEIGHT = 90;
 
 interface NextRoundViewProps {
   session: LiveSession;
@@ -30,15 +28,15 @@ export function NextRoundView({ session, availableHeight }: NextRoundViewProps):
   }));
   const roundIndex = phase.kind === 'rest' ? phase.roundIndex + 1 : 0;
   const combinations = combinationsByRound[roundIndex] ?? [];
-  const hiddenCount = combinations.length - VISIBLE_COMBINATION_COUNT;
+  const visibleCombinations = combinations.slice(0, VISIBLE_COMBINATION_COUNT);
+  const hiddenCount = combinations.length - visibleCombinations.length;
   const theme = workout.roundPlans[roundIndex]?.theme;
   const isLastRound = roundIndex > 0 && roundIndex === workout.rounds - 1;
-  const rowHeight = clamp(
-    Math.floor((availableHeight - RESERVED_HEIGHT * fontScale) / VISIBLE_COMBINATION_COUNT),
-    MIN_ROW_HEIGHT,
-    MAX_ROW_HEIGHT,
+  const rowAreaHeight = Math.max(
+    availableHeight - RESERVED_HEIGHT * fontScale,
+    MIN_ROW_AREA_HEIGHT,
   );
-  const isCompact = rowHeight === MIN_ROW_HEIGHT;
+  const isCompact = rowAreaHeight === MIN_ROW_AREA_HEIGHT;
 
   return (
     <View className="flex-1 justify-between gap-2">
@@ -58,12 +56,12 @@ export function NextRoundView({ session, availableHeight }: NextRoundViewProps):
             </Text>
           )}
         </View>
-        {combinations.slice(0, VISIBLE_COMBINATION_COUNT).map((combination, combinationIndex) => (
+        {visibleCombinations.map((combination, combinationIndex) => (
           <NextRoundRow
             key={combinationIndex}
             combination={combination}
             calloutStyle={calloutStyle}
-            height={rowHeight}
+            maxHeight={Math.floor(rowAreaHeight / visibleCombinations.length)}
           />
         ))}
         {hiddenCount > 0 && (

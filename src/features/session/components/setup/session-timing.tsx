@@ -1,9 +1,7 @@
-import { PaceField, TimingFields } from '@features/workouts';
+import { PaceField, TimingFields, TimingStats } from '@features/workouts';
 import type { Workout } from '@features/workouts/domain';
-import { Section, StatTile } from '@shared/components';
-import { formatDuration } from '@shared/format';
+import { Section } from '@shared/components';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { hasFixedTiming, type TimingOverrides } from '../../domain/start-rules';
 
@@ -15,15 +13,7 @@ interface SessionTimingProps {
 }
 
 export function SessionTiming({ workout, onChange }: SessionTimingProps): ReactNode {
-  if (hasFixedTiming(workout)) {
-    return (
-      <View className="flex-row gap-2">
-        <StatTile label="Rounds" value={String(workout.rounds)} />
-        <StatTile label="Work" value={formatDuration(workout.workSec)} />
-        <StatTile label="Rest" value={formatDuration(workout.restSec)} />
-      </View>
-    );
-  }
+  if (hasFixedTiming(workout)) return <TimingStats timing={workout} hasTotal={false} />;
 
   return (
     <>

@@ -101,7 +101,7 @@ export function WorkoutEditor({ workout, library }: WorkoutEditorProps): ReactNo
               <Text variant="title" role="heading">
                 {workout ? 'Edit workout' : 'New workout'}
               </Text>
-              <NameField placeholder="Tuesday Bag Work" />
+              <NameField />
               <DisciplineField
                 discipline={draft.discipline}
                 onChange={bulkEdits.changeDiscipline}
