@@ -9,7 +9,7 @@ import { Pressable, type PressableProps } from './pressable';
 import { Text } from './text';
 
 const getButtonClass = tva({
-  base: 'flex-row items-center justify-center gap-2',
+  base: 'flex-row items-center justify-center gap-2 py-1.5',
   variants: {
     variant: {
       primary: 'bg-accent',

@@ -6,7 +6,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useFooterInset } from '../hooks/use-footer-inset';
+import { useFooterInset } from '../hooks';
 import { IconButton } from './icon-button';
 import { ScreenTitle } from './screen-title';
 import { Text } from './text';
@@ -94,7 +94,7 @@ export function TabScreen({
 }: TitledScreenProps): ReactNode {
   return (
     <Screen hasTabBar {...screenProps}>
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="title" role="heading">
           {title}
         </Text>

@@ -11,16 +11,14 @@ import {
   useRef,
   useState,
 } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { useFooterInset } from '../hooks/use-footer-inset';
+import { useFooterInset, useIsLargeText } from '../hooks';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
 const CONTENT_HEIGHT_DETENTS: SheetDetent[] = ['auto'];
 const TALL_DETENTS: SheetDetent[] = [0.88];
-/** Above this, content can outgrow the screen, and a sheet that fits its content cannot scroll. */
-const MAX_CONTENT_HEIGHT_FONT_SCALE = 1.2;
 
 const FooterHeightContext = createContext(0);
 
@@ -33,7 +31,7 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   footer?: ReactNode;
-  /** A tall sheet whose children include a SheetScrollView or a list. The default fits its content. */
+  /** A tall sheet whose children include a ScrollView or a list. The default fits its content. */
   isScrollable?: boolean;
 }
 
@@ -49,8 +47,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const colors = useThemeColors();
   const footerInset = useFooterInset();
-  const { fontScale } = useWindowDimensions();
-  const needsScrollView = !isScrollable && fontScale > MAX_CONTENT_HEIGHT_FONT_SCALE;
+  // Large text can outgrow the screen, and a sheet that fits its content cannot scroll.
+  const needsScrollView = useIsLargeText() && !isScrollable;
   const isTall = isScrollable || needsScrollView;
   const sheetRef = useRef<TrueSheet>(null);
   const isPresentedRef = useRef(false);
@@ -133,7 +131,7 @@ export function SheetFooterSpacer(): ReactNode {
   return <View style={{ height: use(FooterHeightContext) }} />;
 }
 
-export function SheetScrollView({ children }: PropsWithChildren): ReactNode {
+function SheetScrollView({ children }: PropsWithChildren): ReactNode {
   return (
     <ScrollView
       nestedScrollEnabled

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { useIsLargeText } from '../hooks';
 import { Card, PressableCard } from './card';
 import { Text } from './text';
 
@@ -10,10 +12,12 @@ interface StatTileProps {
   className?: string;
 }
 
-/** A large value over its label. Sibling tiles in a row share the width. */
+/** A large value over its label. The tiles of a `StatRow` share its width, two to a line in large text. */
 export function StatTile({ value, label, onPress, className = '' }: StatTileProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const tileProps = {
     className: `shrink grow basis-[56px] gap-0 rounded-[20px] py-3 pl-3 pr-1 ${className}`,
+    style: isLargeText && ({ minWidth: '40%' } as const),
     'aria-label': `${label}: ${value}`,
     children: (
       <>
@@ -35,4 +39,8 @@ export function StatTile({ value, label, onPress, className = '' }: StatTileProp
   ) : (
     <Card accessible role="group" {...tileProps} />
   );
+}
+
+export function StatRow({ children }: PropsWithChildren): ReactNode {
+  return <View className="flex-row flex-wrap gap-2 max-[359px]:gap-1">{children}</View>;
 }

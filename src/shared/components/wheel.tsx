@@ -1,11 +1,29 @@
-import { FONT_FAMILIES, useThemeColors } from '@core/theme';
+import { useThemeColors } from '@core/theme';
 import WheelPicker, { withVirtualized } from '@quidone/react-native-wheel-picker';
 import { selectionAsync } from 'expo-haptics';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityActionEvent, FlatList, View } from 'react-native';
+
+import { Text } from './text';
 
 const VirtualizedWheelPicker = withVirtualized(WheelPicker);
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+const ITEM_HEIGHT = 44;
+
+/** An item has a fixed height, so its text does not follow the system size. */
+function renderOption({ item }: { item: { label: string } }): ReactElement {
+  return (
+    <Text
+      variant="stat"
+      allowFontScaling={false}
+      className="text-center text-[28px]"
+      style={{ lineHeight: ITEM_HEIGHT }}
+    >
+      {item.label}
+    </Text>
+  );
+}
 
 interface WheelProps {
   /** The accessible name. */
@@ -30,12 +48,12 @@ export function Wheel({ label, options, value, onChange }: WheelProps): ReactNod
       width="100%"
       data={options}
       value={value}
-      itemHeight={44}
+      itemHeight={ITEM_HEIGHT}
       visibleItemCount={5}
       enableScrollByTapOnItem
       onValueChanging={() => void selectionAsync()}
       onValueChanged={({ item }) => onChange(item.value)}
-      itemTextStyle={{ color: colors.text, fontFamily: FONT_FAMILIES.display, fontSize: 28 }}
+      renderItem={renderOption}
       overlayItemStyle={{ backgroundColor: colors.text, opacity: 0.08, borderRadius: 14 }}
     />
   );

@@ -1,5 +1,6 @@
 import type { Discipline } from '@core/training';
 import { Card, Text } from '@shared/components';
+import { useIsLargeText } from '@shared/hooks';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +11,7 @@ import { AchievementBadge } from './achievement-badge';
 /** Shows a discipline's camp achievements or, for `null`, those for rounds and streaks. */
 export function AchievementGrid({ discipline }: { discipline: Discipline | null }): ReactNode {
   const unlockedIds = useUnlocks().map((unlock) => unlock.achievementId);
+  const widthClass = useIsLargeText() ? 'w-1/2' : 'w-1/3';
   const achievements = ACHIEVEMENTS.filter((achievement) => achievement.discipline === discipline);
 
   return (
@@ -22,7 +24,7 @@ export function AchievementGrid({ discipline }: { discipline: Discipline | null 
             accessible
             role="group"
             aria-label={`${title}: ${isUnlocked ? 'unlocked' : 'locked'}. ${rule}`}
-            className="w-1/3 items-center px-1"
+            className={`items-center px-1 ${widthClass}`}
           >
             <AchievementBadge badge={badge} isUnlocked={isUnlocked} />
             <Text

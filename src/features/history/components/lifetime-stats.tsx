@@ -1,7 +1,6 @@
-import { StatTile } from '@shared/components';
+import { StatRow, StatTile } from '@shared/components';
 import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { countStreakWeeks } from '../domain';
 import { useWeeklyTotals } from '../hooks/use-history';
@@ -13,10 +12,10 @@ export function LifetimeStats(): ReactNode {
   const formatTotal = (total: number): string => (isSuccess ? String(total) : '–');
 
   return (
-    <View className="flex-row gap-2">
+    <StatRow>
       <StatTile label="Completed" value={formatTotal(sumBy(weeks, 'completedCount'))} />
       <StatTile label="Total rounds" value={formatTotal(sumBy(weeks, 'roundsFinished'))} />
       <StatTile label="Week streak" value={formatTotal(countStreakWeeks(weeks, today))} />
-    </View>
+    </StatRow>
   );
 }

@@ -1,8 +1,7 @@
-import { SegmentedProgress, StatTile } from '@shared/components';
+import { SegmentedProgress, StatRow, StatTile } from '@shared/components';
 import { formatDuration } from '@shared/format';
 import sum from 'lodash/sum';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { SessionRecord } from '../domain';
 import { MovementBreakdown } from './movement-breakdown';
@@ -19,11 +18,11 @@ export function SessionReport({
         segmentCount={record.roundsPlanned}
         filledCount={record.roundsFinished}
       />
-      <View className="flex-row gap-2">
+      <StatRow>
         <StatTile label="Rounds" value={`${record.roundsFinished}/${record.roundsPlanned}`} />
         <StatTile label="Work time" value={formatDuration(record.workSecDone)} />
         <StatTile label="Strikes called" value={String(sum(Object.values(record.strikeCounts)))} />
-      </View>
+      </StatRow>
       {children}
       <MovementBreakdown strikeCounts={record.strikeCounts} />
     </>

@@ -2,6 +2,7 @@ import { DisciplineFigure } from '@features/strikes';
 import { LockableButton } from '@features/subscription';
 import { formatWorkoutLength, type Workout } from '@features/workouts/domain';
 import { Text } from '@shared/components';
+import { useIsLargeText } from '@shared/hooks';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -26,8 +27,10 @@ interface HeroCardProps {
 }
 
 export function HeroCard({ eyebrow, workout, isLocked, onStart }: HeroCardProps): ReactNode {
-  const { width } = useWindowDimensions();
-  const figureSize = Math.min(width * FIGURE_WIDTH_RATIO, width - RESERVED_WIDTH);
+  const { width, fontScale } = useWindowDimensions();
+  const figureSize =
+    Math.min(width * FIGURE_WIDTH_RATIO, width - RESERVED_WIDTH) / Math.max(fontScale, 1);
+  const titleWidthClass = useIsLargeText() ? '' : 'w-3/5';
 
   return (
     <View className="min-h-[216px] justify-between gap-3 overflow-hidden rounded-3xl bg-accent p-5">
@@ -48,7 +51,7 @@ export function HeroCard({ eyebrow, workout, isLocked, onStart }: HeroCardProps)
           role="heading"
           numberOfLines={4}
           color="onAccent"
-          className={`w-3/5 ${getTitleClass(workout.name)}`}
+          className={`${titleWidthClass} ${getTitleClass(workout.name)}`}
         >
           {workout.name}
         </Text>

@@ -9,7 +9,7 @@ import type { VoiceOption } from '../domain/voice-options';
 import { useRemoveVoice } from '../hooks/use-remove-voice';
 import type { DownloadTask } from '../hooks/use-voice-download';
 
-const ROW_CLASS = 'flex-row items-center gap-2 border-t border-border pt-3';
+const ROW_CLASS = 'flex-row flex-wrap items-center gap-2 border-t border-border pt-3';
 
 function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(1)} MB`;
@@ -60,7 +60,7 @@ export function VoiceStorageRow({ voice, onDownload }: VoiceStorageRowProps): Re
 
   return (
     <View className={ROW_CLASS}>
-      <View accessible className="flex-1">
+      <View accessible className="grow">
         <Text variant="chip">{getStorageStatus(voice)}</Text>
         <Text variant="secondary">{formatMegabytes(voice.size)}</Text>
       </View>

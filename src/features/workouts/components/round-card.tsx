@@ -33,8 +33,8 @@ export function RoundCard({
       {combinations.length === 0 && <InlineAlert message="This round is empty" />}
       {combinations.map(({ name, strikes, finishId }, combinationIndex) => (
         <View key={combinationIndex} className="border-t border-border pt-2">
-          <View className="flex-row items-center gap-2">
-            <Text variant="strong" className="flex-1 pt-1">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="strong" className="shrink grow pt-1">
               {name}
             </Text>
             {finishId && <FinishStudyLink finishId={finishId} />}

@@ -1,5 +1,6 @@
 import { Text } from '@shared/components';
 import { formatCount } from '@shared/format';
+import { useIsLargeText } from '@shared/hooks';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,12 +17,13 @@ export function RoundHeader({
   combinationCount,
   children,
 }: PropsWithChildren<RoundHeaderProps>): ReactNode {
+  const isLargeText = useIsLargeText();
   const countLabel =
     combinationCount > 0 ? formatCount(combinationCount, 'combination') : 'Nothing to call yet';
 
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-2">
+      <View className={isLargeText ? 'w-full' : 'flex-1'}>
         <Text variant="heading" role="heading">
           Round {roundIndex + 1}
         </Text>

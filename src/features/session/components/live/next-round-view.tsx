@@ -8,8 +8,11 @@ import type { LiveSession } from '../../live-session-store';
 import { NextRoundRow } from './next-round-row';
 
 const VISIBLE_COMBINATION_COUNT = 3;
-/** The card without its rows, and Skip rest, at the default text size. */
-const RESERVED_HEIGHT = 202;
+/** Skip rest, and the card's padding and gaps. */
+const FIXED_HEIGHT = 138;
+/** The heading, the theme and "+N more", at the default text size. */
+const TEXT_HEIGHT = 64;
+const MAX_FONT_SCALE = 1.3;
 const MIN_ROW_AREA_HEIGHT = 90;
 
 interface NextRoundViewProps {
@@ -32,10 +35,8 @@ export function NextRoundView({ session, availableHeight }: NextRoundViewProps):
   const hiddenCount = combinations.length - visibleCombinations.length;
   const theme = workout.roundPlans[roundIndex]?.theme;
   const isLastRound = roundIndex > 0 && roundIndex === workout.rounds - 1;
-  const rowAreaHeight = Math.max(
-    availableHeight - RESERVED_HEIGHT * fontScale,
-    MIN_ROW_AREA_HEIGHT,
-  );
+  const reservedHeight = FIXED_HEIGHT + TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+  const rowAreaHeight = Math.max(availableHeight - reservedHeight, MIN_ROW_AREA_HEIGHT);
   const isCompact = rowAreaHeight === MIN_ROW_AREA_HEIGHT;
 
   return (
@@ -46,12 +47,12 @@ export function NextRoundView({ session, availableHeight }: NextRoundViewProps):
             <Text variant="heading" role="heading">
               Up next
             </Text>
-            <Text variant="label" maxFontSizeMultiplier={1.3}>
+            <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {isLastRound ? 'Last round' : `Round ${roundIndex + 1}`}
             </Text>
           </View>
           {theme && !isCompact && (
-            <Text variant="secondary" numberOfLines={1}>
+            <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {theme}
             </Text>
           )}
@@ -65,7 +66,7 @@ export function NextRoundView({ session, availableHeight }: NextRoundViewProps):
           />
         ))}
         {hiddenCount > 0 && (
-          <Text variant="secondary" maxFontSizeMultiplier={1.3}>
+          <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             +{hiddenCount} more
           </Text>
         )}

@@ -1,4 +1,4 @@
-import { StatTile } from '@shared/components';
+import { StatRow, StatTile } from '@shared/components';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -34,7 +34,7 @@ export function TimingFields({
 
   return (
     <View>
-      <View className="flex-row gap-2">
+      <StatRow>
         {fieldNames.map((fieldName) => (
           <StatTile
             key={fieldName}
@@ -43,7 +43,7 @@ export function TimingFields({
             onPress={() => openField(fieldName)}
           />
         ))}
-      </View>
+      </StatRow>
       {openFieldName && (
         <TimingSheet
           key={openFieldName}
