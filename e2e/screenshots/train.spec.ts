@@ -29,4 +29,8 @@ test('Train as a subscriber', async ({ page }) => {
   );
   await restartApp(page);
   await captureState(page, 'train-long-name');
+
+  await executeSql(page, `UPDATE workouts SET name = 'The Counterpuncher' WHERE kind = 'saved'`);
+  await restartApp(page);
+  await captureState(page, 'train-long-word');
 });

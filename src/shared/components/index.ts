@@ -4,6 +4,7 @@ export { Card, PressableCard } from './card';
 export { ConfirmSheet } from './confirm-sheet';
 export { DisciplineFilter } from './discipline-filter';
 export { EmptyState } from './empty-state';
+export { FittedTitle } from './fitted-title';
 export { Icon, IconCircle } from './icon';
 export { IconButton } from './icon-button';
 export { InlineAlert } from './inline-alert';

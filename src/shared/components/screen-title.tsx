@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FittedTitle } from './fitted-title';
 import { Text } from './text';
 
 const MAX_FULL_SIZE_LENGTH = 26;
@@ -12,13 +13,9 @@ interface ScreenTitleProps {
 
 /** A long title is set smaller, so that a 40-character name does not fill a small screen. */
 export function ScreenTitle({ title, subtitle }: ScreenTitleProps): ReactNode {
-  const sizeClass = title.length > MAX_FULL_SIZE_LENGTH ? 'text-[32px] leading-[36px]' : '';
-
   return (
     <View className="gap-1">
-      <Text variant="title" role="heading" className={sizeClass}>
-        {title}
-      </Text>
+      <FittedTitle title={title} maxFontSize={title.length > MAX_FULL_SIZE_LENGTH ? 32 : 44} />
       {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
     </View>
   );

@@ -94,7 +94,7 @@ export function Sheet({
   );
   const footerView = (
     <View
-      className="gap-2 bg-card px-4 pt-3"
+      className={`gap-2 bg-card px-4 pt-3 ${isTall && footer ? 'border-t border-border' : ''}`}
       style={{ paddingBottom: footerInset }}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >

@@ -17,6 +17,7 @@ type TextVariant = keyof typeof VARIANT_CLASSES;
 
 const getTextClass = tva({ variants: { variant: VARIANT_CLASSES } });
 const SECONDARY_VARIANTS: TextVariant[] = ['secondary', 'label'];
+export const MAX_DISPLAY_FONT_SCALE = 1.3;
 const DISPLAY_VARIANTS: TextVariant[] = ['title', 'stat', 'heading'];
 // iOS shrinks text until its height fits too. A fixed line height never shrinks, so a frame that
 // is rounded down would leave the text at 4 pt.
@@ -45,7 +46,7 @@ export function Text({
         props.adjustsFontSizeToFit && NATURAL_LINE_HEIGHT,
         style,
       ]}
-      maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? 1.3 : 2}
+      maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? MAX_DISPLAY_FONT_SCALE : 2}
       {...props}
     />
   );

@@ -3,7 +3,7 @@ import { DISCIPLINE_LABELS } from '@core/training';
 import { AnimatedStrikeFigure } from '@features/strikes';
 import { PremiumButton } from '@features/subscription';
 import { formatWorkoutLength } from '@features/workouts/domain';
-import { Card, IconCircle, SegmentedProgress, Text } from '@shared/components';
+import { Card, FittedTitle, IconCircle, SegmentedProgress, Text } from '@shared/components';
 import { formatCount, joinMetadata } from '@shared/format';
 import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -23,9 +23,7 @@ function NextSession({ session }: { session: CampSessionProgress }): ReactNode {
           <Text variant="label" color="accent">
             {joinMetadata('Next', DISCIPLINE_LABELS[workout.discipline])}
           </Text>
-          <Text variant="heading" className="text-[32px] leading-[34px]">
-            {workout.name}
-          </Text>
+          <FittedTitle title={workout.name} maxFontSize={32} />
           <Text variant="secondary">{formatWorkoutLength(workout)}</Text>
         </View>
         <AnimatedStrikeFigure strikeCode={featuredStrike} size={104} backgroundColor="card" />

@@ -1,6 +1,6 @@
 import { StrikeFigure } from '@features/strikes';
 import { getFinishingStrike } from '@features/strikes/domain';
-import { Icon, PressableCard, Text } from '@shared/components';
+import { FittedTitle, Icon, PressableCard, Text } from '@shared/components';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -21,13 +21,7 @@ export function DailyFinishCard({ finish, onPress }: FinishCardProps): ReactNode
       </Text>
       <View className="flex-row items-center">
         <View className="flex-1 gap-1.5 py-2">
-          <Text
-            variant="title"
-            color="onAccent"
-            className="text-[36px] leading-[38px] max-[359px]:text-[30px] max-[359px]:leading-[32px]"
-          >
-            {finish.title}
-          </Text>
+          <FittedTitle title={finish.title} maxFontSize={36} color="onAccent" />
           <Text variant="strong" color="onAccent">
             {finish.matchup}
           </Text>

@@ -3,8 +3,9 @@ import { SessionAchievements } from '@features/achievements';
 import { findCampSession } from '@features/camp/domain';
 import { SessionReport, useSessionRecord, WeekStrip } from '@features/history';
 import type { SessionRecord } from '@features/history/domain';
-import { Button, EmptyState, QueryView, Screen, Text } from '@shared/components';
+import { Button, EmptyState, Notice, QueryView, Screen, Text } from '@shared/components';
 import { joinMetadata } from '@shared/format';
+import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -33,7 +34,7 @@ function EarlyEndNote({ record }: { record: SessionRecord }): ReactNode {
     return <EmptyState title="Stopped before the bell" message="Come back when you’re ready." />;
   }
   return (
-    <EmptyState pose="jab" title="It all counts" message="The work you did is in your history." />
+    <Notice icon={Flame} title="It all counts" message="The work you did is in your history." />
   );
 }
 
