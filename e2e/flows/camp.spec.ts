@@ -9,6 +9,7 @@ import {
   pressButton,
 } from '../support/app';
 import { completeNextCampSession } from '../support/camp';
+import { scrollToRound } from '../support/workouts';
 
 test('completing camp session 1 unlocks session 2 and leaves session 3 locked', async ({
   page,
@@ -32,4 +33,16 @@ test('a guest reads a camp session, and starting it opens the Paywall', async ({
   await pressButton(page, 'Start session');
 
   await expectHeading(page, 'Roundcall Premium');
+});
+
+test('a guest scrolls to the last round of a locked session', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Camp');
+  await pressButton(page, 'Session 9, Fight Night, locked');
+
+  await scrollToRound(page, 6);
+
+  const lastRound = page.getByRole('group', { name: 'Round 6' });
+  await expect(lastRound).toContainText('Close the show');
+  await expect(lastRound).toContainText('Steal the Round');
 });

@@ -5,11 +5,11 @@ import {
   openAppWithSampleData,
   openTab,
   pressButton,
-  scrollToHeading,
   selectOption,
 } from '../support/app';
 import { completeNextCampSession } from '../support/camp';
 import { captureState, test } from '../support/screenshots';
+import { scrollToRound } from '../support/workouts';
 
 test('camp as a guest', async ({ page }) => {
   await openApp(page);
@@ -27,8 +27,7 @@ test('camp as a guest', async ({ page }) => {
   await pressButton(page, /^Session 8,/);
   await captureState(page, 'camp-session-locked');
 
-  // The list renders a round only when it is near the viewport.
-  for (const roundNumber of [3, 5, 6]) await scrollToHeading(page, `Round ${roundNumber}`);
+  await scrollToRound(page, 6);
   await captureState(page, 'camp-session-long-combinations');
 
   await getButton(page, 'Switch kick').last().click();

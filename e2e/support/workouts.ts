@@ -3,7 +3,9 @@ import type { Combination } from '@features/combinations/domain';
 import type { Workout } from '@features/workouts/domain';
 import { upsertWorkouts } from '@features/workouts/workout-repository';
 import { expect, type Page } from '@playwright/test';
+import range from 'lodash/range';
 
+import { scrollToHeading } from './app';
 import {
   createPageExecutor,
   expectHeading,
@@ -98,4 +100,10 @@ export async function seedWorkouts(
   await upsertCombinations(executor, combinations);
   await upsertWorkouts(executor, workouts);
   await restartApp(page);
+}
+
+/** Scrolls one round at a time, because the list mounts only the rounds near the viewport. */
+export async function scrollToRound(page: Page, roundNumber: number) {
+  for (const roundIndex of range(roundNumber))
+    await scrollToHeading(page, `Round ${roundIndex + 1}`);
 }

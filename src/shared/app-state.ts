@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-/** Calls `listener` each time the app returns to the foreground. Returns the unsubscribe function. */
+/** Calls `listener` on each return to the foreground. Returns the unsubscribe function. */
 export function addForegroundListener(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') listener();

@@ -24,7 +24,7 @@ export { SegmentedProgress } from './segmented-progress';
 export { Sheet, SheetFooterSpacer } from './sheet';
 export { SkeletonList } from './skeleton';
 export { StatRow, StatTile } from './stat-tile';
-export { Text } from './text';
+export { MAX_DISPLAY_FONT_SCALE, Text } from './text';
 export { TextField, TextInput } from './text-field';
 export { DELETE_FAILED_NOTICE, SAVE_FAILED_NOTICE, ToastProvider, useShowToast } from './toast';
 export { UnsavedChangesGuard } from './unsaved-changes-guard';

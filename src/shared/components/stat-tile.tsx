@@ -12,7 +12,7 @@ interface StatTileProps {
   className?: string;
 }
 
-/** A large value over its label. The tiles of a `StatRow` share its width, two to a line in large text. */
+/** A large value over its label. With large text, a `StatRow` wraps after two tiles. */
 export function StatTile({ value, label, onPress, className = '' }: StatTileProps): ReactNode {
   const isLargeText = useIsLargeText();
   const tileProps = {

@@ -1,4 +1,4 @@
-import { type ButtonProps } from '@shared/components';
+import type { ButtonProps } from '@shared/components';
 import type { ReactNode } from 'react';
 
 import { usePremiumGate } from '../hooks/use-premium-gate';

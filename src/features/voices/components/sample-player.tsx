@@ -2,7 +2,7 @@ import { useThemeColors } from '@core/theme';
 import { IconCircle, Pressable } from '@shared/components';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { SampleState } from '../hooks/use-voice-sample';

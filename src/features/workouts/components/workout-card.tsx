@@ -2,7 +2,7 @@ import { Icon, PressableCard } from '@shared/components';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
-import { type Workout } from '../domain';
+import type { Workout } from '../domain';
 import { WorkoutSummary } from './workout-summary';
 
 interface WorkoutCardProps {

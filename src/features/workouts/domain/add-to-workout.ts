@@ -8,7 +8,7 @@ import { formatDisciplineList, formatList } from '@shared/format';
 import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 
-import { type RoundPlan, type Workout } from './workout';
+import type { RoundPlan, Workout } from './workout';
 
 /** Whether a round can take a combination, already includes it, or has no room for it. */
 export type RoundStatus = 'available' | 'included' | 'full';

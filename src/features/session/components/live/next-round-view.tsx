@@ -1,4 +1,4 @@
-import { Button, Card, Text } from '@shared/components';
+import { Button, Card, MAX_DISPLAY_FONT_SCALE, Text } from '@shared/components';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -12,7 +12,6 @@ const VISIBLE_COMBINATION_COUNT = 3;
 const FIXED_HEIGHT = 138;
 /** The heading, the theme and "+N more", at the default text size. */
 const TEXT_HEIGHT = 64;
-const MAX_FONT_SCALE = 1.3;
 const MIN_ROW_AREA_HEIGHT = 90;
 
 interface NextRoundViewProps {
@@ -35,7 +34,7 @@ export function NextRoundView({ session, availableHeight }: NextRoundViewProps):
   const hiddenCount = combinations.length - visibleCombinations.length;
   const theme = workout.roundPlans[roundIndex]?.theme;
   const isLastRound = roundIndex > 0 && roundIndex === workout.rounds - 1;
-  const reservedHeight = FIXED_HEIGHT + TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+  const reservedHeight = FIXED_HEIGHT + TEXT_HEIGHT * Math.min(fontScale, MAX_DISPLAY_FONT_SCALE);
   const rowAreaHeight = Math.max(availableHeight - reservedHeight, MIN_ROW_AREA_HEIGHT);
   const isCompact = rowAreaHeight === MIN_ROW_AREA_HEIGHT;
 
@@ -47,12 +46,16 @@ export function NextRoundView({ session, availableHeight }: NextRoundViewProps):
             <Text variant="heading" role="heading">
               Up next
             </Text>
-            <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant="label" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
               {isLastRound ? 'Last round' : `Round ${roundIndex + 1}`}
             </Text>
           </View>
           {theme && !isCompact && (
-            <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text
+              variant="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+            >
               {theme}
             </Text>
           )}
@@ -66,7 +69,7 @@ export function NextRoundView({ session, availableHeight }: NextRoundViewProps):
           />
         ))}
         {hiddenCount > 0 && (
-          <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="secondary" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
             +{hiddenCount} more
           </Text>
         )}

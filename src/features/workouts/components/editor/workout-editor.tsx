@@ -19,7 +19,7 @@ import { type FieldErrors, FormProvider } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { type Workout, type WorkoutDraft } from '../../domain';
+import type { Workout, WorkoutDraft } from '../../domain';
 import { setRoundCombinations } from '../../domain/round-plan-edits';
 import { findInvalidRoundIndex } from '../../domain/workout-draft';
 import { useBulkEdits } from '../../hooks/use-bulk-edits';
