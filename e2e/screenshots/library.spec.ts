@@ -1,12 +1,7 @@
 import { expect } from '@playwright/test';
 
-import {
-  expectHeading,
-  getButton,
-  getVisibleText,
-  pressButton,
-  selectOption,
-} from '../support/app';
+import { waitForToastDismissal } from '../support/app';
+import { expectHeading, getButton, pressButton, selectOption } from '../support/app';
 import {
   addStrikes,
   enterCombinationName,
@@ -114,7 +109,7 @@ test('a combination with the longest name and strikes', async ({ page }) => {
   await toggleOption(page, 'Conditioning');
   await pressButton(page, 'Save combination');
   await expectHeading(page, LONG_NAME);
-  await expect(getVisibleText(page, 'Combination saved')).toBeHidden();
+  await waitForToastDismissal(page, 'Combination saved');
   await captureState(page, 'combination-long');
 
   await pressButton(page, 'Delete combination');

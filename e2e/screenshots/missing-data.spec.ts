@@ -3,6 +3,7 @@ import { insertSessionRecord } from '@features/history/history-repository';
 import { expect, type Page } from '@playwright/test';
 import { buildCombination, buildSessionRecord } from '@tests/factories';
 
+import { waitForToastDismissal } from '../support/app';
 import {
   createPageExecutor,
   executeSql,
@@ -124,6 +125,6 @@ test('the detail of a deleted combination', async ({ page }) => {
   await pressButton(page, 'Save combination');
 
   await expectHeading(page, 'No longer here');
-  await expect(getVisibleText(page, 'Combination saved')).toBeHidden();
+  await waitForToastDismissal(page, 'Combination saved');
   await captureState(page, 'combination-deleted');
 });

@@ -3,6 +3,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { API_PORT } from './api-server';
 
+/** Longer than a double tap, so that the next press counts. */
+export const TAP_INTERVAL_MS = 450;
+
 /** Opens a fresh install, on the safety notice. */
 export async function launchApp(page: Page) {
   await page.goto(`/?apiPort=${API_PORT}`);
@@ -70,4 +73,9 @@ export function createPageExecutor(page: Page) {
 
 export async function scrollToHeading(page: Page, name: string) {
   await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+}
+
+export async function waitForToastDismissal(page: Page, title: string) {
+  await expect(getVisibleText(page, title)).toBeVisible();
+  await expect(getVisibleText(page, title)).toBeHidden();
 }

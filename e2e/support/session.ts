@@ -1,9 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { TAP_INTERVAL_MS } from './app';
 import { expectHeading, pressButton } from './app';
-
-/** Longer than a double tap, so that the next press counts. */
-const TAP_INTERVAL_MS = 450;
 
 export function getCountdown(page: Page) {
   return page.getByRole('timer');
